@@ -2,10 +2,12 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { generateFactoryCatalog } from './generators/factoryCatalog';
 import { generateParameterHeader } from './generators/parameterHeader';
 
 const GENERATORS_BY_OUTPUT_PATH: Record<string, () => string> = {
   'modules/synth-engine/cpp/engine/Parameters.generated.h': generateParameterHeader,
+  'src/presets/factoryCatalog.generated.ts': generateFactoryCatalog,
 };
 
 const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });

@@ -1,0 +1,88 @@
+import { Portal } from '@gorhom/portal';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColors } from '@/src/theme/colors';
+import { RADII, SPACING } from '@/src/theme/metrics';
+
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import { GlassSurface, isGlassAvailable } from './GlassSurface';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  onDismiss: () => void;
+  /**
+   * Rendered through a portal, which delivers prop changes one render late. Keep the state of a
+   * controlled text field in a component inside the dialog.
+   */
+  children: ReactNode;
+}
+
+/** A modal card above the whole instrument. It is shown while mounted. */
+export function Dialog({ title, message, onDismiss, children }: DialogProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onDismiss}
+        style={StyleSheet.absoluteFill}
+      >
+        <Backdrop
+          color={isGlassAvailable() ? colors.glassBackdrop : colors.backdrop}
+          onDismiss={onDismiss}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingTop: insets.top }]}
+        >
+          <GlassSurface isElevated style={styles.card}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="always"
+              contentContainerStyle={styles.content}
+            >
+              <View style={styles.heading}>
+                <AppText variant="headline" accessibilityRole="header" isCentered isScalable>
+                  {title}
+                </AppText>
+                {message !== undefined && (
+                  <AppText variant="footnote" isSecondary isCentered isScalable>
+                    {message}
+                  </AppText>
+                )}
+              </View>
+              {children}
+            </ScrollView>
+          </GlassSurface>
+        </KeyboardAvoidingView>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.inset,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    width: '100%',
+    maxWidth: 340,
+    flexShrink: 1,
+    marginVertical: SPACING.gap,
+    borderRadius: RADII.dialog,
+  },
+  content: { gap: 14, paddingHorizontal: SPACING.wide, paddingVertical: 18 },
+  heading: { gap: SPACING.tight },
+});

@@ -1,0 +1,55 @@
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { getParameterValue } from '@/src/patch/flatPatch';
+import {
+  getOption,
+  type ChoiceParameter,
+  type Parameter,
+  type ToggleParameter,
+} from '@/src/patch/parameter';
+import { useServices } from '@/src/services/ServicesContext';
+
+import { createEditGesture, type EditGesture } from './editGesture';
+import type { PatchState } from './patchStore';
+import { useStores } from './StoresContext';
+
+export function usePatchStore<Selection>(selector: (state: PatchState) => Selection): Selection {
+  return useStore(useStores().patchStore, selector);
+}
+
+export function useParameterValue(parameter: Parameter): number {
+  return usePatchStore(({ patch }) => getParameterValue(patch.values, parameter));
+}
+
+export function useParameterValues(parameters: readonly Parameter[]): number[] {
+  return usePatchStore(
+    useShallow(({ patch }) =>
+      parameters.map((parameter) => getParameterValue(patch.values, parameter)),
+    ),
+  );
+}
+
+export function useSelectedOption<Option extends string | number>(
+  parameter: ChoiceParameter<Option>,
+): Option {
+  return getOption(parameter, useParameterValue(parameter));
+}
+
+export function useIsToggleOn(parameter: ToggleParameter): boolean {
+  return useParameterValue(parameter) === 1;
+}
+
+export function useEditGesture(): EditGesture {
+  const { patchStore } = useStores();
+  const { engine } = useServices();
+  const editGesture = useMemo(() => createEditGesture(patchStore, engine), [patchStore, engine]);
+  // A control can unmount under a finger, for example on rotation.
+  useEffect(() => editGesture.end, [editGesture]);
+  return editGesture;
+}
+
+export function useTempoBpm(): number {
+  return useStore(useStores().tempoStore, (state) => state.tempoBpm);
+}

@@ -1,0 +1,35 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { InstrumentProviders } from '@/src/screens/frame/InstrumentProviders';
+
+import { createFakeServices } from './fakeServices';
+
+export const TABLET_SIZE = { width: 1194, height: 790 };
+export const PHONE_SIZE = { width: 393, height: 759 };
+export const PHONE_LANDSCAPE_SIZE = { width: 734, height: 372 };
+
+/** Jest computes no layout, so a test reports the size of each view that measures itself. */
+export function reportLayout(element, size) {
+  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...size } } });
+}
+
+export function resizeApp(size) {
+  reportLayout(screen.getByTestId('layout-root'), size);
+}
+
+/** Mounts the standalone app's real routes on fake services, with fake timers. */
+export function renderApp({
+  services = createFakeServices(),
+  size = TABLET_SIZE,
+  initialUrl = '/',
+} = {}) {
+  renderRouter('./app', {
+    initialUrl,
+    wrapper: ({ children }) => (
+      <InstrumentProviders services={services}>{children}</InstrumentProviders>
+    ),
+  });
+  resizeApp(size);
+  return services;
+}
