@@ -33,14 +33,9 @@ export function readRecord<Data>(
   }
 }
 
-/** Throws if the write fails, or if `data` is invalid and so could not be read back. */
-export function writeRecord<Data>(
-  storage: KeyValueStorage,
-  key: string,
-  { version, schema }: RecordFormat<Data>,
-  data: Data,
-): void {
-  storage.set(key, JSON.stringify({ version, data: schema.parse(data) }));
+/** Throws if `data` is invalid and so could not be read back. */
+export function serializeRecord<Data>({ version, schema }: RecordFormat<Data>, data: Data): string {
+  return JSON.stringify({ version, data: schema.parse(data) });
 }
 
 export interface VersionedRecord<Data> {
@@ -81,7 +76,7 @@ export function createVersionedRecord<Data>(
 
   return {
     read,
-    write: (data) => writeRecord(storage, findActiveEntry().activeKey, format, data),
+    write: (data) => storage.set(findActiveEntry().activeKey, serializeRecord(format, data)),
     isUnreadable: () =>
       readRecord(storage, key, format).status === 'unreadable' && read() === undefined,
   };

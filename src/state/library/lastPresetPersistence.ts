@@ -1,0 +1,70 @@
+import { flattenPatch, unflattenPatch } from '@/src/patch/flatPatch';
+import { FACTORY_PRESETS } from '@/src/presets/factoryCatalog.generated';
+import { createLastPresetRepository } from '@/src/storage/lastPresetRepository';
+
+import { selectHasUnsavedChanges } from '../patchStore';
+import type { ActionContext, LibraryDependencies } from './libraryState';
+import { applyInitPatch, applyPreset, synchronizeLoadedPreset } from './loadedPreset';
+import { findPreset } from './presetLookup';
+
+/** A drag changes the patch on every frame; the draft is written at most once per interval. */
+const DRAFT_WRITE_INTERVAL_MS = 250;
+
+/** Loads the draft, or else the last preset, or else factory program 0. */
+export function restoreLastPreset(context: ActionContext): void {
+  const repository = createLastPresetRepository(context.services.storage.preferences);
+  const lastPreset = repository.read();
+  context.set({ wasDraftUnreadable: !lastPreset && repository.isUnreadable() });
+
+  if (lastPreset?.draft) {
+    const { presetId, presetName, draft } = lastPreset;
+    const reference = { presetId, presetName, savedValues: null };
+    context.patchStore.getState().loadPatch(flattenPatch(draft), reference);
+    synchronizeLoadedPreset(context);
+  } else if (lastPreset?.presetId === '') {
+    applyInitPatch(context);
+  } else {
+    const preset =
+      findPreset(context, lastPreset?.presetId ?? '') ??
+      findPreset(context, FACTORY_PRESETS[0]?.id ?? '');
+    if (preset) applyPreset(context, preset);
+  }
+}
+
+/** Stores the loaded preset's id and the draft as they change. Returns the disconnect function. */
+export function persistLastPreset({ services, patchStore, toastStore }: LibraryDependencies) {
+  const repository = createLastPresetRepository(services.storage.preferences);
+  let pendingWrite: ReturnType<typeof setTimeout> | undefined;
+  let hasReportedFailure = false;
+
+  function writeLastPreset(): void {
+    clearTimeout(pendingWrite);
+    pendingWrite = undefined;
+    const state = patchStore.getState();
+    const draft = selectHasUnsavedChanges(state)
+      ? unflattenPatch(state.patch, services.system.createUuid)
+      : undefined;
+    try {
+      repository.write({ presetId: state.presetId, presetName: state.presetName, draft });
+      hasReportedFailure = false;
+    } catch {
+      if (!draft || hasReportedFailure) return;
+      hasReportedFailure = true;
+      const message = 'Couldn’t keep your edits for the next launch. Free up storage.';
+      toastStore.getState().showToast('error', message);
+    }
+  }
+
+  const unsubscribe = patchStore.subscribe((state, previousState) => {
+    if (state.savedValues !== previousState.savedValues) {
+      writeLastPreset();
+    } else if (state.patch !== previousState.patch) {
+      pendingWrite ??= setTimeout(writeLastPreset, DRAFT_WRITE_INTERVAL_MS);
+    }
+  });
+
+  return () => {
+    unsubscribe();
+    if (pendingWrite !== undefined) writeLastPreset();
+  };
+}

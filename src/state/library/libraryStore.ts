@@ -1,0 +1,82 @@
+import { createStore } from 'zustand/vanilla';
+
+import { UNFILTERED_QUERY } from '@/src/presets/presetQuery';
+import { createFavoritesRepository } from '@/src/storage/favoritesRepository';
+import { createPresetRepository } from '@/src/storage/presetRepository';
+
+import { createBrowseActions } from './browseActions';
+import { persistLastPreset, restoreLastPreset } from './lastPresetPersistence';
+import type { LibraryData, LibraryDependencies, LibraryState, LibraryStore } from './libraryState';
+import { createLoadActions } from './loadActions';
+import { createShareActions } from './shareActions';
+import { createWriteActions } from './writeActions';
+
+const MESSAGE_TYPE_MASK = 0xf0;
+const PROGRAM_CHANGE = 0xc0;
+
+const INITIAL_DATA: LibraryData = {
+  tab: 'factory',
+  query: { ...UNFILTERED_QUERY, sortOrder: 'name' },
+  userPresets: [],
+  favoriteIds: new Set(),
+  unreadablePresetIds: [],
+  recoverablePresetIds: [],
+  hasListingFailed: false,
+  areFavoritesUnreadable: false,
+  wasDraftUnreadable: false,
+  focusedPresetId: '',
+  dialog: null,
+  importRequest: null,
+};
+
+/** The standalone app starts with its last patch. A plug-in keeps the one that its host restored. */
+export function createLibraryStore(dependencies: LibraryDependencies): LibraryStore {
+  const { mode, storage, system } = dependencies.services;
+  const sharedContext = {
+    ...dependencies,
+    presetRepository: createPresetRepository(storage, system.createUuid),
+    favoritesRepository: createFavoritesRepository(storage.preferences),
+  };
+  const store = createStore<LibraryState>((set, get) => {
+    const context = { ...sharedContext, set, get };
+    return {
+      ...INITIAL_DATA,
+      ...createBrowseActions(context),
+      ...createLoadActions(context),
+      ...createWriteActions(context),
+      ...createShareActions(context),
+    };
+  });
+
+  if (mode === 'standalone') {
+    restoreLastPreset({ ...sharedContext, set: store.setState, get: store.getState });
+  } else {
+    store.getState().refreshLoadedPreset();
+  }
+  store.setState(({ loadedPresetOrigin }) => ({
+    tab: loadedPresetOrigin?.tab ?? 'factory',
+    focusedPresetId: dependencies.patchStore.getState().presetId,
+  }));
+  return store;
+}
+
+/** Call after `connectPatchStore`, whose listeners must run first. Returns the disconnect function. */
+export function connectLibraryStore(
+  store: LibraryStore,
+  dependencies: LibraryDependencies,
+): () => void {
+  const { mode, engine } = dependencies.services;
+  const { loadProgram, refreshLoadedPreset } = store.getState();
+  const stopPersisting = mode === 'standalone' ? persistLastPreset(dependencies) : undefined;
+  const subscriptions = [
+    engine.addListener('patchReplaced', refreshLoadedPreset),
+    engine.addListener('midiMessageReceived', ({ status, data1 }) => {
+      if ((status & MESSAGE_TYPE_MASK) === PROGRAM_CHANGE) loadProgram(data1);
+    }),
+  ];
+
+  return () => {
+    subscriptions.forEach((subscription) => subscription.remove());
+    stopPersisting?.();
+  };
+}

@@ -1,0 +1,52 @@
+import {
+  areValuesEqual,
+  flattenPatch,
+  INIT_FLAT_PATCH,
+  unflattenPatch,
+  type ParameterValues,
+} from '@/src/patch/flatPatch';
+import { INIT_PRESET_NAME } from '@/src/presets/preset';
+
+import type { ActionContext } from './libraryState';
+import { findPreset, type LibraryPreset } from './presetLookup';
+
+export function applyPreset({ patchStore, set }: ActionContext, preset: LibraryPreset): void {
+  const { id, name, tab, category } = preset;
+  const patch = flattenPatch(preset.patch);
+  const reference = { presetId: id, presetName: name, savedValues: patch.values };
+  patchStore.getState().loadPatch(patch, reference);
+  set({ loadedPresetOrigin: { tab, category }, focusedPresetId: id });
+}
+
+export function applyInitPatch({ patchStore, set }: ActionContext): void {
+  const savedValues = INIT_FLAT_PATCH.values;
+  const reference = { presetId: '', presetName: INIT_PRESET_NAME, savedValues };
+  patchStore.getState().loadPatch(INIT_FLAT_PATCH, reference);
+  set({ loadedPresetOrigin: undefined });
+}
+
+/** Moves routes to the first slots, as storing a patch does. */
+function compactRouteSlots(values: ParameterValues): ParameterValues {
+  return flattenPatch(unflattenPatch({ values, routeIds: [] }, () => '')).values;
+}
+
+/**
+ * Updates the loaded preset's name and unsaved state from storage, where any process may have
+ * renamed, overwritten or deleted it. The sound does not change.
+ */
+export function synchronizeLoadedPreset(context: ActionContext): void {
+  const { presetId, savedValues, updatePresetReference } = context.patchStore.getState();
+  const preset = findPreset(context, presetId);
+  context.set({ loadedPresetOrigin: preset && { tab: preset.tab, category: preset.category } });
+  if (presetId === '') return;
+  if (!preset) {
+    updatePresetReference({ presetId: '', savedValues: null });
+    return;
+  }
+  const storedValues = flattenPatch(preset.patch).values;
+  const isUnchanged = savedValues && areValuesEqual(compactRouteSlots(savedValues), storedValues);
+  updatePresetReference({
+    presetName: preset.name,
+    savedValues: isUnchanged ? savedValues : storedValues,
+  });
+}

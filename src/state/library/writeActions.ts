@@ -1,0 +1,110 @@
+import { unflattenPatch } from '@/src/patch/flatPatch';
+import type { Patch } from '@/src/patch/patch';
+import type { UserPreset } from '@/src/presets/preset';
+import { UNFILTERED_QUERY } from '@/src/presets/presetQuery';
+
+import type { ActionContext, WriteActions } from './libraryState';
+import { findPresetOrReport } from './presetLookup';
+
+export const SAVE_FAILURE_MESSAGE = 'Couldn’t save the preset. Free up storage and try again.';
+
+export function createWriteActions(context: ActionContext): WriteActions {
+  const { services, patchStore, toastStore, presetRepository, get, set } = context;
+  const { createUuid, playHaptic } = services.system;
+  const { showToast } = toastStore.getState();
+
+  /** Returns false if `write` throws. Otherwise shows the message that it returns. */
+  function attemptWrite(write: () => string): boolean {
+    try {
+      showToast('success', write());
+      playHaptic('success');
+      return true;
+    } catch {
+      playHaptic('error');
+      return false;
+    } finally {
+      get().refresh();
+    }
+  }
+
+  function getLivePatch(): Patch {
+    return unflattenPatch(patchStore.getState().patch, createUuid);
+  }
+
+  function markLivePatchSaved({ id, name }: UserPreset): void {
+    const { patch, updatePresetReference } = patchStore.getState();
+    updatePresetReference({ presetId: id, presetName: name, savedValues: patch.values });
+  }
+
+  function revealUserPreset({ id }: UserPreset): void {
+    set({ tab: 'user', query: { ...get().query, ...UNFILTERED_QUERY }, focusedPresetId: id });
+  }
+
+  return {
+    save() {
+      get().refreshLoadedPreset();
+      if (get().loadedPresetOrigin?.tab !== 'user') {
+        get().openDialog({ kind: 'saveAs' });
+        return;
+      }
+      const isSaved = attemptWrite(() => {
+        const { presetId } = patchStore.getState();
+        const preset = presetRepository.updatePreset(presetId, { patch: getLivePatch() });
+        markLivePatchSaved(preset);
+        return `Saved “${preset.name}”`;
+      });
+      if (!isSaved) showToast('error', SAVE_FAILURE_MESSAGE);
+    },
+
+    saveAs: (label) =>
+      attemptWrite(() => {
+        const preset = presetRepository.createPreset({ ...label, patch: getLivePatch() });
+        markLivePatchSaved(preset);
+        revealUserPreset(preset);
+        return `Saved “${preset.name}”`;
+      }),
+
+    saveImportedPreset: (content) =>
+      attemptWrite(() => {
+        const preset = presetRepository.createPreset(content);
+        revealUserPreset(preset);
+        get().loadPreset(preset.id);
+        return `Imported “${preset.name}”`;
+      }),
+
+    renamePreset: (presetId, label) =>
+      attemptWrite(() => {
+        const preset = presetRepository.updatePreset(presetId, label);
+        set({ focusedPresetId: presetId });
+        return `Renamed to “${preset.name}”`;
+      }),
+
+    duplicatePreset(presetId) {
+      const original = findPresetOrReport(context, presetId);
+      if (!original) return;
+      const isSaved = attemptWrite(() => {
+        const preset = presetRepository.createPreset(original);
+        revealUserPreset(preset);
+        return `Duplicated as “${preset.name}”`;
+      });
+      if (!isSaved) showToast('error', SAVE_FAILURE_MESSAGE);
+    },
+
+    deletePreset({ id, name }) {
+      const isDeleted = attemptWrite(() => {
+        presetRepository.deletePreset(id);
+        return `Deleted “${name}”`;
+      });
+      if (!isDeleted) showToast('error', `Couldn’t delete “${name}”. Try again.`);
+    },
+
+    recoverPresets() {
+      const isSaved = attemptWrite(() => {
+        const presets = get().recoverablePresetIds.map(presetRepository.recoverPreset);
+        presets.forEach(revealUserPreset);
+        return `Recovered ${presets.length} ${presets.length === 1 ? 'preset' : 'presets'}`;
+      });
+      if (!isSaved) showToast('error', SAVE_FAILURE_MESSAGE);
+    },
+  };
+}
