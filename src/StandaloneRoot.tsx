@@ -1,14 +1,17 @@
 import { ExpoRoot } from 'expo-router';
 
 import { InstrumentProviders } from '@/src/screens/frame/InstrumentProviders';
+import { InterfaceErrorBoundary } from '@/src/screens/status/InterfaceErrorBoundary';
 import type { Services } from '@/src/services/Services';
 
 const ROUTE_CONTEXT = require.context('../app');
 
 export function StandaloneRoot({ services }: { services: Services }) {
   return (
-    <InstrumentProviders services={services}>
-      <ExpoRoot context={ROUTE_CONTEXT} />
-    </InstrumentProviders>
+    <InterfaceErrorBoundary services={services}>
+      <InstrumentProviders services={services}>
+        <ExpoRoot context={ROUTE_CONTEXT} />
+      </InstrumentProviders>
+    </InterfaceErrorBoundary>
   );
 }

@@ -11,6 +11,7 @@ import { useFontScalingProps } from './useFontScalingProps';
 
 interface TextFieldProps extends TextInputProps {
   accessibilityLabel: string;
+  hint?: string;
   errorMessage?: string;
   leadingAccessory?: ReactNode;
   trailingAccessory?: ReactNode;
@@ -19,6 +20,7 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({
+  hint,
   errorMessage,
   leadingAccessory,
   trailingAccessory,
@@ -49,6 +51,11 @@ export function TextField({
       {errorMessage !== undefined && (
         <AppText variant="footnote" accessibilityRole="alert" color={destructive.text} isScalable>
           {errorMessage}
+        </AppText>
+      )}
+      {hint !== undefined && (
+        <AppText variant="footnote" isSecondary isScalable>
+          {hint}
         </AppText>
       )}
     </View>

@@ -65,6 +65,10 @@ export type ModDestination = (typeof MOD_DESTINATIONS)[number];
 export type PairIndex = 0 | 1;
 export type Pair<Item> = readonly [Item, Item];
 
+export function getOtherIndex(index: PairIndex): PairIndex {
+  return index === 0 ? 1 : 0;
+}
+
 export interface Envelope {
   attackMs: number;
   decayMs: number;

@@ -7,6 +7,7 @@ export type TintName =
   | 'noise'
   | 'modulation'
   | 'delay'
+  | 'inactive'
   | 'success'
   | 'warning'
   | 'destructive';
@@ -68,6 +69,7 @@ const LIGHT_COLORS = {
     noise: createTint('#E0305A', '#B3173E'),
     modulation: createTint('#9F44D3', '#8429B8'),
     delay: createTint('#0B8CC2', '#06678F'),
+    inactive: createTint('#AEAEB2', '#58585C'),
     success: createTint('#1F9D45', '#14722F'),
     warning: createTint('#D96F00', '#9C4F00'),
     destructive: createTint('#FF3B30', '#C20012'),
@@ -105,6 +107,7 @@ const DARK_COLORS: Colors = {
     noise: createTint('#FF6482', '#FF7D96'),
     modulation: createTint('#BF5AF2', '#D187F7'),
     delay: createTint('#64D2FF', '#64D2FF'),
+    inactive: createTint('#77777C', '#C7C7CC'),
     success: createTint('#30D158', '#30D158'),
     warning: createTint('#FF9F0A', '#FF9F0A'),
     destructive: createTint('#FF453A', '#FF766E'),

@@ -12,4 +12,4 @@ export const SHADOWS = {
   overlay: '0 12px 40px rgba(0, 0, 0, 0.28)',
 } as const;
 
-export const DURATIONS_MS = { fade: 180, slide: 220, doubleTap: 280, longPress: 400 } as const;
+export const DURATIONS_MS = { fade: 180, slide: 220, doubleTap: 280, longPress: 500 } as const;

@@ -1,0 +1,81 @@
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import type { NumberRange } from '@/src/patch/routes';
+import { useColors, type TintName } from '@/src/theme/colors';
+
+import { createPolylinePath, formatPoint, type Point } from './svgPaths';
+
+// The origin is the center of the dial. The box omits the empty band below the ends of the arcs.
+const VIEW_BOX = { left: -27, top: -27, width: 54, height: 47 };
+const SWEEP_RADIANS = 1.5 * Math.PI;
+const ARC_RADIUS = 20;
+const MODULATION_RADIUS = 25;
+
+export interface KnobDialProps {
+  /** Positions run from 0, fully counterclockwise, to 1. */
+  position: number;
+  /** The value arc starts at the center. */
+  isBipolar: boolean;
+  modulationPositions?: NumberRange;
+  tintName: TintName;
+  scale?: number;
+}
+
+function getDialPoint(position: number, radius: number): Point {
+  const angle = (position - 0.5) * SWEEP_RADIANS;
+  return [radius * Math.sin(angle), -radius * Math.cos(angle)];
+}
+
+function createArcPath(positions: NumberRange, radius: number): string {
+  const start = Math.min(...positions);
+  // A minimal length leaves a round dot where an arc would be empty.
+  const end = Math.max(...positions, start + 0.002);
+  const largeArcFlag = Number((end - start) * SWEEP_RADIANS > Math.PI);
+  const [startPoint, endPoint] = [start, end].map((position) =>
+    formatPoint(getDialPoint(position, radius)),
+  );
+  return `M${startPoint}A${radius} ${radius} 0 ${largeArcFlag} 1 ${endPoint}`;
+}
+
+const TRACK_PATH = createArcPath([0, 1], ARC_RADIUS);
+
+export function KnobDial({
+  position,
+  isBipolar,
+  modulationPositions,
+  tintName,
+  scale = 1,
+}: KnobDialProps) {
+  const colors = useColors();
+  const { left, top, width, height } = VIEW_BOX;
+  return (
+    <Svg
+      width={width * scale}
+      height={height * scale}
+      viewBox={`${left} ${top} ${width} ${height}`}
+      fill="none"
+      strokeLinecap="round"
+    >
+      <Circle r={14.5} fill={colors.knobFace} stroke={colors.knobBorder} />
+      <Path d={TRACK_PATH} stroke={colors.track} strokeWidth={3.5} />
+      <Path
+        d={createArcPath([isBipolar ? 0.5 : 0, position], ARC_RADIUS)}
+        stroke={colors.tints[tintName].solid}
+        strokeWidth={3.5}
+      />
+      <Path
+        d={createPolylinePath([getDialPoint(position, 5.5), getDialPoint(position, 11.5)])}
+        stroke={colors.text}
+        strokeWidth={2.25}
+      />
+      {modulationPositions && (
+        <Path
+          testID="modulation-arc"
+          d={createArcPath(modulationPositions, MODULATION_RADIUS)}
+          stroke={colors.tints.modulation.solid}
+          strokeWidth={1.75}
+        />
+      )}
+    </Svg>
+  );
+}

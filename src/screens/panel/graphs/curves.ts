@@ -1,0 +1,91 @@
+// The curves that the panel draws, as points in a unit square with y pointing up.
+import { createPolylinePath, type Point } from '@/src/components/svgPaths';
+import type { Size } from '@/src/layout/layout';
+import type { Envelope, LfoShape, NoiseMode } from '@/src/patch/patch';
+
+const CURVE_SEGMENT_COUNT = 32;
+const SUSTAIN_WIDTH = 0.2;
+const ENVELOPE_CURVATURE = 5;
+
+export function createCurvePath(points: readonly Point[], { width, height }: Size): string {
+  return createPolylinePath(points.map(([x, y]) => [x * width, (1 - y) * height]));
+}
+
+function sampleCurve(
+  segmentCount: number,
+  getPoint: (progress: number, index: number) => Point,
+): Point[] {
+  return Array.from({ length: segmentCount + 1 }, (_, index) =>
+    getPoint(index / segmentCount, index),
+  );
+}
+
+function createStepPoints(levels: readonly number[]): Point[] {
+  return levels.flatMap((level, index): Point[] => [
+    [index / levels.length, level],
+    [(index + 1) / levels.length, level],
+  ]);
+}
+
+function createFallPoints([startX, startY]: Point, [endX, endY]: Point): Point[] {
+  const floor = Math.exp(-ENVELOPE_CURVATURE);
+  return sampleCurve(CURVE_SEGMENT_COUNT, (progress) => {
+    const remainder = (Math.exp(-ENVELOPE_CURVATURE * progress) - floor) / (1 - floor);
+    return [startX + (endX - startX) * progress, endY + (startY - endY) * remainder];
+  });
+}
+
+/** Segment widths follow the square roots of their durations, so that short ones stay visible. */
+export function createEnvelopePoints({ attackMs, decayMs, sustain, releaseMs }: Envelope): Point[] {
+  const getWeight = (durationMs: number) => Math.sqrt(Math.max(1, durationMs));
+  const widthPerWeight =
+    (1 - SUSTAIN_WIDTH) / (getWeight(attackMs) + getWeight(decayMs) + getWeight(releaseMs));
+  const peakX = getWeight(attackMs) * widthPerWeight;
+  const sustainX = peakX + getWeight(decayMs) * widthPerWeight;
+  return [
+    [0, 0],
+    ...createFallPoints([peakX, 1], [sustainX, sustain]),
+    ...createFallPoints([sustainX + SUSTAIN_WIDTH, sustain], [1, 0]),
+  ];
+}
+
+const LFO_CYCLES: Record<LfoShape, readonly Point[]> = {
+  sine: sampleCurve(CURVE_SEGMENT_COUNT, (phase) => [
+    phase,
+    (1 + Math.sin(2 * Math.PI * phase)) / 2,
+  ]),
+  triangle: [
+    [0, 0.5],
+    [0.25, 1],
+    [0.75, 0],
+    [1, 0.5],
+  ],
+  saw: [
+    [0, 0],
+    [1, 1],
+    [1, 0],
+  ],
+  square: [[0, 0], ...createStepPoints([1, 0]), [1, 1]],
+  sampleHold: createStepPoints([0.35, 1, 0, 0.65]),
+};
+
+export function createLfoPoints(shape: LfoShape, cycleCount: number): Point[] {
+  return Array.from({ length: cycleCount }).flatMap((_, cycleIndex) =>
+    LFO_CYCLES[shape].map(([phase, y]): Point => [(cycleIndex + phase) / cycleCount, y]),
+  );
+}
+
+/** A fixed, irregular sequence in [-1, 1]. */
+function getPseudorandomValue(index: number): number {
+  return (Math.sin((index + 1) * 12.9898) * 43758.5453) % 1;
+}
+
+/** Depicts the noise at `level`: two-valued steps for lo-fi, and uniform values for white. */
+export function createNoisePoints(mode: NoiseMode, level: number): Point[] {
+  const getY = (sample: number) => (1 + sample * level) / 2;
+  return mode === 'lofi'
+    ? createStepPoints(
+        Array.from({ length: 40 }, (_, index) => getY(Math.sign(getPseudorandomValue(index)))),
+      )
+    : sampleCurve(140, (x, index) => [x, getY(getPseudorandomValue(index))]);
+}

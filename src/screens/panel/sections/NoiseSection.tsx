@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/src/components/AppText';
+import { PARAMETERS } from '@/src/patch/parameterTable';
+import type { NoiseMode } from '@/src/patch/patch';
+import { useSelectedOption } from '@/src/state/patchHooks';
+
+import { ParameterKnob } from '../controls/ParameterKnob';
+import { ParameterSegments } from '../controls/ParameterSegments';
+import { NoiseGraph } from '../graphs/NoiseGraph';
+import { panelStyles } from '../panelStyles';
+import { LevelCard } from './LevelCard';
+import { SectionCard, SectionHeader, type Arrangement } from './Section';
+
+const MODE_DESCRIPTIONS: Record<NoiseMode, string> = {
+  lofi: 'Digital grit that follows the pitch of each note. Osc 1’s envelope shapes it.',
+  white: 'Even hiss for breath and percussion. Osc 1’s envelope shapes it.',
+};
+
+/** The small card of the whole panel. */
+export function NoiseSection() {
+  return (
+    <LevelCard parameter={PARAMETERS.noise.level} tintName="noise">
+      <ParameterSegments parameter={PARAMETERS.noise.mode} />
+    </LevelCard>
+  );
+}
+
+/** The compact layout's page, which has room for a graph and a description. */
+export function ExpandedNoiseSection({ arrangement }: { arrangement: Arrangement }) {
+  const mode = useSelectedOption(PARAMETERS.noise.mode);
+  const isRow = arrangement === 'row';
+  return (
+    <SectionCard>
+      <SectionHeader title="Noise">
+        <ParameterSegments parameter={PARAMETERS.noise.mode} />
+      </SectionHeader>
+      <View style={isRow ? panelStyles.row : panelStyles.column}>
+        <NoiseGraph />
+        <View style={[panelStyles.line, isRow && styles.rowControls]}>
+          <View style={[panelStyles.knobs, !isRow && styles.wideKnob]}>
+            <ParameterKnob
+              parameter={PARAMETERS.noise.level}
+              tintName="noise"
+              scale={isRow ? 1 : 1.3}
+            />
+          </View>
+          <AppText variant="footnote" isSecondary style={panelStyles.fill}>
+            {MODE_DESCRIPTIONS[mode]}
+          </AppText>
+        </View>
+      </View>
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({ rowControls: { width: 220 }, wideKnob: { width: 96 } });

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { PARAMETERS } from '@/src/patch/parameterTable';
+import { useSelectedOption } from '@/src/state/patchHooks';
+
+import { ParameterKnob } from '../controls/ParameterKnob';
+import { ParameterSegments } from '../controls/ParameterSegments';
+import type { MeterStore } from '../meters/meterStore';
+import { VoiceCount, VoiceIndicators } from '../meters/VoiceActivity';
+import { panelStyles } from '../panelStyles';
+import { SectionCard, SectionHeader, type Arrangement } from './Section';
+
+export function VoiceSection({
+  meterStore,
+  arrangement,
+}: {
+  meterStore: MeterStore;
+  arrangement: Arrangement;
+}) {
+  const isPoly = useSelectedOption(PARAMETERS.voiceMode) === 'poly';
+  return (
+    <SectionCard>
+      <SectionHeader title="Voice">
+        <VoiceCount meterStore={meterStore} />
+      </SectionHeader>
+      {arrangement !== 'row' && <VoiceIndicators meterStore={meterStore} />}
+      <ParameterSegments parameter={PARAMETERS.voiceMode} />
+      <View style={panelStyles.knobs}>
+        <ParameterKnob parameter={PARAMETERS.glideMs} tintName="accent" isDimmed={isPoly} />
+        <ParameterKnob parameter={PARAMETERS.velocitySens} tintName="accent" />
+      </View>
+    </SectionCard>
+  );
+}
