@@ -23,7 +23,7 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/public');
 const COMPILER_ARGUMENTS = [
   ...['-std=c++20', '-O3', '-msimd128', '-fno-exceptions', '-fno-rtti', '-I.'],
   ...['-Wall', '-Wextra', '-Werror'],
-  ...['-mexec-model=reactor', '-fvisibility=hidden', '-Wl,--export-dynamic,--strip-all'],
+  ...['-mexec-model=reactor', '-Wl,--strip-all'],
   // With the stack first in memory, an overflow traps instead of overwriting static data.
   '-Wl,--stack-first,-z,stack-size=1048576',
   ...['unity.cpp', '-o', 'engine.wasm'],

@@ -9,8 +9,8 @@
 
 #include "host/Instrument.h"
 
-#define WASM_EXPORT extern "C" __attribute__((visibility("default")))
-#define WASM_IMPORT(name) __attribute__((import_module("notifications"), import_name(#name)))
+#define WASM_EXPORT(name) __attribute__((export_name(#name))) name
+#define WASM_IMPORT(name) __attribute__((import_module("notifications"), import_name(#name))) name
 
 namespace {
 
@@ -33,99 +33,99 @@ std::string& getStagedString(std::size_t stringIndex) {
 
 }  // namespace
 
-WASM_EXPORT std::uint8_t* getTransferBuffer() { return transferBuffer.data(); }
-WASM_EXPORT std::size_t getTransferByteCount() { return transferBuffer.size(); }
-WASM_EXPORT void resizeTransferBuffer(std::size_t byteCount) { transferBuffer.resize(byteCount); }
+std::uint8_t* WASM_EXPORT(getTransferBuffer)() { return transferBuffer.data(); }
+std::size_t WASM_EXPORT(getTransferByteCount)() { return transferBuffer.size(); }
+void WASM_EXPORT(resizeTransferBuffer)(std::size_t byteCount) { transferBuffer.resize(byteCount); }
 
-WASM_EXPORT void stageInitPatch() { stagedPatch = {}; }
-WASM_EXPORT void stageCurrentPatch() { stagedPatch = instrument.getPatch(); }
-WASM_EXPORT double* getStagedValues() { return stagedPatch.values.data(); }
-WASM_EXPORT bool getStagedUnsavedFlag() { return stagedPatch.metadata.hasUnsavedChanges; }
-WASM_EXPORT void setStagedUnsavedFlag(bool hasUnsavedChanges) {
+void WASM_EXPORT(stageInitPatch)() { stagedPatch = {}; }
+void WASM_EXPORT(stageCurrentPatch)() { stagedPatch = instrument.getPatch(); }
+double* WASM_EXPORT(getStagedValues)() { return stagedPatch.values.data(); }
+bool WASM_EXPORT(getStagedUnsavedFlag)() { return stagedPatch.metadata.hasUnsavedChanges; }
+void WASM_EXPORT(setStagedUnsavedFlag)(bool hasUnsavedChanges) {
   stagedPatch.metadata.hasUnsavedChanges = hasUnsavedChanges;
 }
-WASM_EXPORT void readStagedString(std::size_t stringIndex) {
+void WASM_EXPORT(readStagedString)(std::size_t stringIndex) {
   const std::string& text = getStagedString(stringIndex);
   transferBuffer.assign(text.begin(), text.end());
 }
-WASM_EXPORT void writeStagedString(std::size_t stringIndex) {
+void WASM_EXPORT(writeStagedString)(std::size_t stringIndex) {
   getStagedString(stringIndex).assign(transferBuffer.begin(), transferBuffer.end());
 }
-WASM_EXPORT void loadStagedPatch() {
+void WASM_EXPORT(loadStagedPatch)() {
   instrument.loadPatch(stagedPatch, toliman::ChangeOrigin::kInterface);
 }
-WASM_EXPORT void loadStagedMetadata() { instrument.setPatchMetadata(stagedPatch.metadata); }
+void WASM_EXPORT(loadStagedMetadata)() { instrument.setPatchMetadata(stagedPatch.metadata); }
 
-WASM_EXPORT void saveState() { transferBuffer = instrument.saveState(); }
-WASM_EXPORT bool restoreState() { return instrument.restoreState(transferBuffer); }
+void WASM_EXPORT(saveState)() { transferBuffer = instrument.saveState(); }
+bool WASM_EXPORT(restoreState)() { return instrument.restoreState(transferBuffer); }
 
-WASM_EXPORT void allocateRenderResources(double sampleRateHz) {
+void WASM_EXPORT(allocateRenderResources)(double sampleRateHz) {
   instrument.allocateRenderResources(sampleRateHz);
 }
-WASM_EXPORT void deallocateRenderResources() { instrument.deallocateRenderResources(); }
+void WASM_EXPORT(deallocateRenderResources)() { instrument.deallocateRenderResources(); }
 
-WASM_EXPORT void scheduleMidiBytes(int frameOffset) {
+void WASM_EXPORT(scheduleMidiBytes)(int frameOffset) {
   instrument.scheduleMidiBytes(frameOffset, transferBuffer);
 }
-WASM_EXPORT void scheduleMidiWord(int frameOffset, std::uint32_t word) {
+void WASM_EXPORT(scheduleMidiWord)(int frameOffset, std::uint32_t word) {
   instrument.scheduleMidiWords(frameOffset, {&word, 1});
 }
-WASM_EXPORT void scheduleParameter(int frameOffset, int address, double value,
-                                   std::uint32_t rampFrameCount) {
+void WASM_EXPORT(scheduleParameter)(int frameOffset, int address, double value,
+                                    std::uint32_t rampFrameCount) {
   instrument.scheduleParameter(frameOffset, address, value, rampFrameCount);
 }
 
 /// Leaves the left channel, then the right one, in the transfer buffer. NaN stands for an absent
 /// `tempoBpm` or `beatPosition`, which is how `Instrument` treats it.
-WASM_EXPORT void render(std::size_t frameCount, double tempoBpm, double beatPosition,
-                        bool isPlaying) {
+void WASM_EXPORT(render)(std::size_t frameCount, double tempoBpm, double beatPosition,
+                         bool isPlaying) {
   transferBuffer.resize(2 * frameCount * sizeof(float));
   const std::span<float> samples = viewTransferBuffer<float>();
   instrument.render(samples.first(frameCount), samples.last(frameCount),
                     {tempoBpm, beatPosition, isPlaying});
 }
 
-WASM_EXPORT void setParameter(int address, double value) {
+void WASM_EXPORT(setParameter)(int address, double value) {
   instrument.setParameter(address, value, toliman::ChangeOrigin::kInterface);
 }
-WASM_EXPORT double getParameter(int address) { return instrument.getParameter(address); }
-WASM_EXPORT void setTempo(double tempoBpm) { instrument.setTempo(tempoBpm); }
-WASM_EXPORT double getTempo() { return instrument.getTempo(); }
-WASM_EXPORT bool isIdle() { return instrument.isIdle(); }
+double WASM_EXPORT(getParameter)(int address) { return instrument.getParameter(address); }
+void WASM_EXPORT(setTempo)(double tempoBpm) { instrument.setTempo(tempoBpm); }
+double WASM_EXPORT(getTempo)() { return instrument.getTempo(); }
+bool WASM_EXPORT(isIdle)() { return instrument.isIdle(); }
 
-WASM_EXPORT void takeMeterLevels() {
+void WASM_EXPORT(takeMeterLevels)() {
   transferBuffer.resize(sizeof(toliman::MeterLevels));
   viewTransferBuffer<toliman::MeterLevels>()[0] = instrument.takeMeterLevels();
 }
 
-WASM_EXPORT void noteOn(int note, int velocity) { instrument.noteOn(note, velocity); }
-WASM_EXPORT void noteOff(int note) { instrument.noteOff(note); }
-WASM_EXPORT void sendMidiMessage(int status, int data1, int data2) {
+void WASM_EXPORT(noteOn)(int note, int velocity) { instrument.noteOn(note, velocity); }
+void WASM_EXPORT(noteOff)(int note) { instrument.noteOff(note); }
+void WASM_EXPORT(sendMidiMessage)(int status, int data1, int data2) {
   instrument.sendMidiMessage({static_cast<std::uint8_t>(status), static_cast<std::uint8_t>(data1),
                               static_cast<std::uint8_t>(data2)});
 }
-WASM_EXPORT void setHold(bool isHoldOn) { instrument.setHold(isHoldOn); }
-WASM_EXPORT void allNotesOff() { instrument.allNotesOff(); }
-WASM_EXPORT void allSoundOff() { instrument.allSoundOff(); }
+void WASM_EXPORT(setHold)(bool isHoldOn) { instrument.setHold(isHoldOn); }
+void WASM_EXPORT(allNotesOff)() { instrument.allNotesOff(); }
+void WASM_EXPORT(allSoundOff)() { instrument.allSoundOff(); }
 
-WASM_EXPORT void receiveMidiWord(toliman::MidiSourceId sourceId, std::uint32_t word) {
+void WASM_EXPORT(receiveMidiWord)(toliman::MidiSourceId sourceId, std::uint32_t word) {
   instrument.receiveMidiWords(sourceId, {&word, 1});
 }
-WASM_EXPORT void setMidiChannel(int channel) { instrument.setMidiChannel(channel); }
-WASM_EXPORT void setDisabledMidiSources() {
+void WASM_EXPORT(setMidiChannel)(int channel) { instrument.setMidiChannel(channel); }
+void WASM_EXPORT(setDisabledMidiSources)() {
   instrument.setDisabledMidiSources(viewTransferBuffer<toliman::MidiSourceId>());
 }
-WASM_EXPORT void disconnectMidiSource(toliman::MidiSourceId sourceId) {
+void WASM_EXPORT(disconnectMidiSource)(toliman::MidiSourceId sourceId) {
   instrument.disconnectMidiSource(sourceId);
 }
 
-WASM_IMPORT(onPatchReplaced) void onPatchReplaced();
-WASM_IMPORT(onParameterChanged) void onParameterChanged(int address, double value);
-WASM_IMPORT(onActiveNotesChanged) void onActiveNotesChanged(const int* notes, std::size_t noteCount);
-WASM_IMPORT(onMidiMessage) void onMidiMessage(int status, int data1, int data2);
-WASM_IMPORT(onTempoChanged) void onTempoChanged(double tempoBpm);
+void WASM_IMPORT(onPatchReplaced)();
+void WASM_IMPORT(onParameterChanged)(int address, double value);
+void WASM_IMPORT(onActiveNotesChanged)(const int* notes, std::size_t noteCount);
+void WASM_IMPORT(onMidiMessage)(int status, int data1, int data2);
+void WASM_IMPORT(onTempoChanged)(double tempoBpm);
 
-WASM_EXPORT void pollNotifications() {
+void WASM_EXPORT(pollNotifications)() {
   const auto [replacedPatch, parameterChanges, activeNotes, midiMessages, tempoBpm] =
       instrument.pollNotifications();
   if (replacedPatch) onPatchReplaced();
