@@ -1,23 +1,28 @@
 import { useState } from 'react';
 
-import type { Services } from '@/src/services/Services';
 import { StandaloneRoot } from '@/src/StandaloneRoot';
 
 import { createPreviewEngine } from './engine/createPreviewEngine';
 import { connectComputerKeyboard } from './midi/connectComputerKeyboard';
 import { connectWebMidi } from './midi/connectWebMidi';
 import { createPreviewServices } from './services/createPreviewServices';
+import { Simulator } from './simulator/Simulator';
 
-function createStandaloneServices(): Services {
+function createPreview() {
   const engine = createPreviewEngine();
   connectComputerKeyboard(engine);
   connectWebMidi(engine);
   // For the browser console and the Chromium tests.
   Object.assign(window, { previewEngine: engine });
-  return createPreviewServices(engine, 'standalone');
+  return { services: createPreviewServices(engine, 'standalone'), simulation: engine.simulation };
 }
 
 export function StandalonePreview() {
-  const [services] = useState(createStandaloneServices);
-  return <StandaloneRoot services={services} />;
+  const [{ services, simulation }] = useState(createPreview);
+  return (
+    <>
+      <StandaloneRoot services={services} />
+      <Simulator simulation={simulation} />
+    </>
+  );
 }

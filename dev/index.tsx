@@ -1,5 +1,6 @@
 // The browser preview: the app's own screens and engine, with stand-ins for the device's services.
 import '@expo/metro-runtime';
+import './preview.css';
 
 import { registerRootComponent } from 'expo';
 import { useFonts } from 'expo-font';
@@ -7,6 +8,7 @@ import { useFonts } from 'expo-font';
 import { FONT_FAMILIES } from '@/src/theme/typography';
 
 import { applyBrowserWorkarounds } from './browserWorkarounds';
+import { StandInHost } from './host/StandInHost';
 import { StandalonePreview } from './StandalonePreview';
 
 // The device build embeds these files, so only the browser loads them at run time.
@@ -17,9 +19,12 @@ const FONT_SOURCES = {
   [FONT_FAMILIES.bold]: require('../assets/fonts/Inter-Bold.ttf'),
 };
 
+const IS_HOST_REQUESTED = new URLSearchParams(location.search).has('host');
+
 function Preview() {
   const [areFontsLoaded] = useFonts(FONT_SOURCES);
-  return areFontsLoaded ? <StandalonePreview /> : null;
+  if (!areFontsLoaded) return null;
+  return IS_HOST_REQUESTED ? <StandInHost /> : <StandalonePreview />;
 }
 
 applyBrowserWorkarounds();

@@ -13,13 +13,13 @@ interface InterfaceErrorBoundaryProps {
 
 /** Replaces `children` with a recoverable message after a render error. It never calls the engine. */
 export class InterfaceErrorBoundary extends Component<InterfaceErrorBoundaryProps> {
-  state = { hasError: false };
+  override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
   }
 
-  render() {
+  override render() {
     if (!this.state.hasError) return this.props.children;
     return (
       <ServicesContext value={this.props.services}>

@@ -1,0 +1,6 @@
+import { closeOverlayRoute } from '@/src/screens/routerNavigation';
+import { SettingsScreen } from '@/src/screens/settings/SettingsScreen';
+
+export default function SettingsRoute() {
+  return <SettingsScreen onClose={closeOverlayRoute} />;
+}

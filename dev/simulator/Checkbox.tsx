@@ -1,0 +1,18 @@
+interface CheckboxProps {
+  label: string;
+  isInitiallyChecked?: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+export function Checkbox({ label, isInitiallyChecked = false, onChange }: CheckboxProps) {
+  return (
+    <label>
+      <input
+        type="checkbox"
+        defaultChecked={isInitiallyChecked}
+        onChange={({ target }) => onChange(target.checked)}
+      />
+      {label}
+    </label>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { TapArea } from '@/src/components/TapArea';
+import { getTouchTargetStyle } from '@/src/components/touchTarget';
+import { formatNumber } from '@/src/patch/formatValue';
+import { TempoDialog } from '@/src/screens/settings/TempoDialog';
+import { useServices } from '@/src/services/ServicesContext';
+import { useTempoBpm } from '@/src/state/patchHooks';
+import { useHasMidiInput } from '@/src/state/standalone/standaloneHooks';
+import { useColors } from '@/src/theme/colors';
+
+import { STATUS_HEIGHT, StatusReadout } from './StatusReadout';
+
+/** The state of MIDI input and the tempo in use. */
+export function PerformanceStatus() {
+  return useServices().mode === 'plugin' ? <HostStatus /> : <StandaloneStatus />;
+}
+
+function HostStatus() {
+  const tempoBpm = useTempoBpm();
+  return (
+    <View accessible accessibilityLabel={`Host tempo: ${formatNumber('bpm', tempoBpm)}`}>
+      <StatusReadout inputLabel="Host" hasInput tempoBpm={tempoBpm} />
+    </View>
+  );
+}
+
+function StandaloneStatus() {
+  const { accent } = useColors().tints;
+  const tempoBpm = useTempoBpm();
+  const hasInput = useHasMidiInput();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const inputDescription = hasInput ? 'MIDI connected' : 'no MIDI input';
+
+  return (
+    <>
+      <TapArea
+        accessibilityLabel={`Tempo: ${formatNumber('bpm', tempoBpm)}, ${inputDescription}`}
+        onTap={() => setIsDialogOpen(true)}
+        style={getTouchTargetStyle(STATUS_HEIGHT)}
+      >
+        <StatusReadout
+          inputLabel={hasInput ? 'MIDI' : 'No MIDI'}
+          hasInput={hasInput}
+          tempoBpm={tempoBpm}
+          tempoColor={accent.text}
+        />
+      </TapArea>
+      {isDialogOpen && <TempoDialog onDismiss={() => setIsDialogOpen(false)} />}
+    </>
+  );
+}
