@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+
+import { getAdjustableProps } from '@/src/components/adjustableProps';
+import { AppText } from '@/src/components/AppText';
+import { clampNumber } from '@/src/patch/parameter';
+import { useServices } from '@/src/services/ServicesContext';
+import { useColors } from '@/src/theme/colors';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/theme/metrics';
+
+import { useKeyboardStore } from './useKeyboardStore';
+import { useWheelGesture } from './useWheelGesture';
+import type { WheelSpec } from './wheelSpecs';
+
+const THUMB_HEIGHT = 14;
+const TRACK_TOP = 13;
+const TRACK_BOTTOM = 27;
+const SETTLE_DURATION_MS = 80;
+
+export function Wheel({ spec }: { spec: WheelSpec }) {
+  const { label, maxValue, accessibilityStep } = spec;
+  const colors = useColors();
+  const { engine } = useServices();
+  const value = useKeyboardStore((state) => state[spec.stateKey]);
+  const trackMidiMessage = useKeyboardStore((state) => state.trackMidiMessage);
+  const [height, setHeight] = useState(0);
+  const travel = Math.max(1, height - TRACK_TOP - TRACK_BOTTOM);
+
+  const storedValue = useDerivedValue(() => value);
+  const { gesture, dragValue } = useWheelGesture(spec, storedValue, travel);
+  const displayedValue = useDerivedValue(
+    () => dragValue.get() ?? withTiming(storedValue.get(), { duration: SETTLE_DURATION_MS }),
+  );
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (-travel * displayedValue.get()) / maxValue }],
+  }));
+
+  function stepValue(direction: 1 | -1) {
+    const stepIndex = Math.round(value / accessibilityStep) + direction;
+    const nextValue = clampNumber(Math.round(stepIndex * accessibilityStep), 0, maxValue);
+    const message = spec.createMessage(nextValue);
+    engine.sendMidiMessage(message.status, message.data1, message.data2);
+    trackMidiMessage(message);
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        {...getAdjustableProps({
+          label: `${label} wheel`,
+          valueText: spec.formatValue(value),
+          onStep: stepValue,
+        })}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[styles.wheel, { backgroundColor: colors.card }]}
+      >
+        <View style={[styles.track, { backgroundColor: colors.track }]} />
+        <Animated.View
+          style={[styles.thumb, { backgroundColor: colors.tints.accent.solid }, thumbStyle]}
+        />
+        <AppText variant="label" isSecondary>
+          {label}
+        </AppText>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: {
+    width: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: SPACING.tight,
+    borderRadius: RADII.tool,
+  },
+  track: { position: 'absolute', top: TRACK_TOP, bottom: TRACK_BOTTOM, width: 2, borderRadius: 1 },
+  thumb: {
+    position: 'absolute',
+    bottom: TRACK_BOTTOM - THUMB_HEIGHT / 2,
+    width: 32,
+    height: THUMB_HEIGHT,
+    borderRadius: THUMB_HEIGHT / 2,
+  },
+});

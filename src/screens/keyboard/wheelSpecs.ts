@@ -1,0 +1,50 @@
+import type { MidiMessage } from '@/src/services/SynthEngine';
+import {
+  CONTROL_CHANGE_STATUS,
+  MOD_WHEEL_CONTROLLER,
+  PITCH_BEND_CENTER,
+  PITCH_BEND_STATUS,
+} from '@/src/state/keyboardStore';
+
+const PITCH_BEND_RANGE_SEMITONES = 2;
+
+/** Values are MIDI controller values, from 0 to `maxValue`. */
+export interface WheelSpec {
+  label: string;
+  stateKey: 'pitchBend' | 'modWheel';
+  maxValue: number;
+  /** The value that a released wheel returns to. Without one, the wheel stays. */
+  restValue?: number;
+  accessibilityStep: number;
+  formatValue: (value: number) => string;
+  /** A worklet. */
+  createMessage: (value: number) => MidiMessage;
+}
+
+export const PITCH_WHEEL: WheelSpec = {
+  label: 'Pitch',
+  stateKey: 'pitchBend',
+  maxValue: 2 * PITCH_BEND_CENTER - 1,
+  restValue: PITCH_BEND_CENTER,
+  accessibilityStep: PITCH_BEND_CENTER / 4,
+  formatValue: (value) => {
+    const semitones = PITCH_BEND_RANGE_SEMITONES * (value / PITCH_BEND_CENTER - 1);
+    return `${Number(semitones.toFixed(1))} semitones`;
+  },
+  createMessage: (value) => {
+    'worklet';
+    return { status: PITCH_BEND_STATUS, data1: value & 0x7f, data2: value >> 7 };
+  },
+};
+
+export const MOD_WHEEL: WheelSpec = {
+  label: 'Mod',
+  stateKey: 'modWheel',
+  maxValue: 127,
+  accessibilityStep: 127 / 10,
+  formatValue: (value) => `${Math.round((100 * value) / 127)}%`,
+  createMessage: (value) => {
+    'worklet';
+    return { status: CONTROL_CHANGE_STATUS, data1: MOD_WHEEL_CONTROLLER, data2: value };
+  },
+};
