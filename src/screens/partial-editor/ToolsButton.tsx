@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Dialog } from '@/src/components/Dialog';
+import { Pill } from '@/src/components/Pill';
+import { SPACING } from '@/src/theme/metrics';
+
+import { OscillatorContext, useEditedOscillator } from './EditedOscillator';
+import { CONTROL_HEIGHT, VoicingSegments } from './EditorHeader';
+import { SpectrumButtonGrid } from './SpectrumButtons';
+
+/** Opens a dialog with the controls that a low window has no room for. */
+export function ToolsButton({ hasVoicing }: { hasVoicing: boolean }) {
+  const oscillator = useEditedOscillator();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeDialog = () => setIsOpen(false);
+
+  return (
+    <>
+      <Pill label="Tools" height={CONTROL_HEIGHT} onTap={() => setIsOpen(true)} />
+      {isOpen && (
+        <Dialog title={`${oscillator.parameters.enabled.section} Partials`} onDismiss={closeDialog}>
+          {/* The dialog's portal mounts its content outside the editor's providers. */}
+          <OscillatorContext value={oscillator}>
+            <View style={styles.controls}>
+              {hasVoicing && <VoicingSegments />}
+              <SpectrumButtonGrid onApply={closeDialog} />
+            </View>
+          </OscillatorContext>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { gap: SPACING.gap } });
