@@ -8,6 +8,7 @@ export class PreviewAudioSession {
   /** Only reported: a browser chooses its own buffer size. */
   private bufferFrames: BufferFrames = 256;
   private isConnectionOpen = false;
+  private connectionError: Error | undefined;
   /** Set from an interruption or a failure until the next `startAudio`. */
   private stopStatus: AudioStatus | undefined;
 
@@ -17,6 +18,7 @@ export class PreviewAudioSession {
   ) {}
 
   getStatus(): AudioStatus {
+    if (this.connectionError) return { state: 'failed', reason: this.connectionError.message };
     if (this.stopStatus) return this.stopStatus;
     if (!this.isConnectionOpen) return { state: 'stopped' };
     const sampleRateHz = this.connection.context.sampleRate;
@@ -25,6 +27,12 @@ export class PreviewAudioSession {
 
   handleConnectionOpened(): void {
     this.isConnectionOpen = true;
+    this.emitStatus();
+  }
+
+  /** Lasts until the page reloads. */
+  handleConnectionFailed(error: Error): void {
+    this.connectionError = error;
     this.emitStatus();
   }
 

@@ -37,7 +37,7 @@ export function createPreviewEngine(): PreviewEngine {
 
   connection.open(handleReport).then(
     () => session.handleConnectionOpened(),
-    (error: Error) => session.failAudio(error.message),
+    (error: Error) => session.handleConnectionFailed(error),
   );
 
   return {

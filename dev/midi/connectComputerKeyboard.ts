@@ -8,7 +8,7 @@ const MIDI_NOTE_COUNT = 128;
 const VELOCITY = 100;
 
 function isTypingOrShortcut({ target, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean {
-  const isTextField = target instanceof Element && target.matches(':read-write, select');
+  const isTextField = target instanceof Element && target.matches('input, textarea, select');
   return isTextField || ctrlKey || metaKey || altKey;
 }
 
