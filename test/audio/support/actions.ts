@@ -1,4 +1,6 @@
 // Factories for the calls that `renderPatch` makes on the instrument at given times.
+import { randomUUID } from 'node:crypto';
+
 import type { WasmInstrument } from '@/dev/engine/WasmInstrument';
 import { flattenPatch, unflattenPatch } from '@/src/patch/flatPatch';
 import type { Patch } from '@/src/patch/patch';
@@ -74,13 +76,19 @@ export function loadPatch(patch: Patch): Action {
   return (instrument) => instrument.loadValues(flattenPatch(patch).values);
 }
 
-/** Sets each parameter that `overrides` changes, as the panel, undo and redo do. */
+/** Sets each parameter that differs from `patch`, as the panel, undo and redo do. */
+export function editToPatch(patch: Patch): Action {
+  return (instrument) => {
+    flattenPatch(patch).values.forEach((value, address) => {
+      if (value !== instrument.getParameter(address)) instrument.setParameter(address, value);
+    });
+  };
+}
+
+/** `editToPatch`, with `overrides` applied to the instrument's current patch. */
 export function editPatch(overrides: PatchOverrides): Action {
   return (instrument) => {
-    const currentPatch = instrument.getPatch();
-    const patch = unflattenPatch(currentPatch, () => 'route');
-    flattenPatch(overridePatch(patch, overrides)).values.forEach((value, address) => {
-      if (value !== currentPatch.values[address]) instrument.setParameter(address, value);
-    });
+    const currentPatch = unflattenPatch(instrument.getPatch(), randomUUID);
+    editToPatch(overridePatch(currentPatch, overrides))(instrument);
   };
 }

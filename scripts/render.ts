@@ -1,0 +1,9 @@
+// Renders a Standard MIDI File through a preset to a WAV file; see docs/render.md.
+import { runRenderCommand } from './render/runRenderCommand';
+
+// npm runs scripts in the project root, and records the user's directory in INIT_CWD.
+const workingDirectory = process.env.INIT_CWD ?? process.cwd();
+
+runRenderCommand(process.argv.slice(2), workingDirectory, console).then((exitCode) => {
+  process.exitCode = exitCode;
+});
