@@ -2,11 +2,15 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { generateAudioUnitParameters } from './generators/audioUnitParameters';
+import { generateAudioUnitPresets } from './generators/audioUnitPresets';
 import { generateFactoryCatalog } from './generators/factoryCatalog';
 import { generateParameterHeader } from './generators/parameterHeader';
 
 const GENERATORS_BY_OUTPUT_PATH: Record<string, () => string> = {
   'modules/synth-engine/cpp/engine/Parameters.generated.h': generateParameterHeader,
+  'modules/synth-engine/resources/factoryPresets.generated.json': generateAudioUnitPresets,
+  'modules/synth-engine/resources/parameters.generated.json': generateAudioUnitParameters,
   'src/presets/factoryCatalog.generated.ts': generateFactoryCatalog,
 };
 
