@@ -24,7 +24,8 @@ export interface ImportedPreset {
   warnings: ImportWarning[];
 }
 
-function checkByteCount(byteCount: number): void {
+/** Throws `InvalidPresetError` if `byteCount` exceeds `MAX_PRESET_BYTES`. */
+export function checkPresetSize(byteCount: number): void {
   if (byteCount > MAX_PRESET_BYTES) {
     throw new InvalidPresetError(1, 'It’s larger than 256 KB, the limit for a preset.');
   }
@@ -64,8 +65,8 @@ function readCategory(root: XmlElement | undefined, warnings: ImportWarning[]): 
  */
 export function importPreset(text: string, createUuid: () => string): ImportedPreset {
   // The length is a lower bound of the byte count, and refuses a huge text without encoding it.
-  checkByteCount(text.length);
-  checkByteCount(new TextEncoder().encode(text).length);
+  checkPresetSize(text.length);
+  checkPresetSize(new TextEncoder().encode(text).length);
   if (text.includes('\0') || text.startsWith('{\\rtf')) {
     throw new InvalidPresetError(1, NOT_PLAIN_TEXT_REASON);
   }
@@ -84,8 +85,9 @@ export async function readPresetFile(file: {
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
 }): Promise<string> {
-  checkByteCount(file.byteCount);
+  checkPresetSize(file.byteCount);
   const bytes = await file.readBytes();
+  if (bytes.length === 0) throw new InvalidPresetError(1, 'The file is empty.');
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {

@@ -1,12 +1,14 @@
 import { truncateName } from '../naming';
 import { InvalidPresetError } from './InvalidPresetError';
 
-/**
- * Matches a comment or CDATA section (so that its content is skipped), the start of a DOCTYPE, or a
- * tag. A tag captures its leading slash, its name and the remainder up to `>`.
- */
-const MARKUP_PATTERN =
-  /<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:\]\]>|$)|<!DOCTYPE|<(\/?)([a-z_][\w.:-]*)(\s[^<>]*|\/?)>/gi;
+const COMMENT_OR_CDATA = /<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:\]\]>|$)/.source;
+/** A value in matching straight quotes may contain `>`. Otherwise the first `>` ends the tag. */
+const ATTRIBUTES = /\s[^<>"']*(?:(?:"[^"<]*"|'[^'<]*')[^<>"']*)*|\s[^<>]*/.source;
+/** Captures the leading slash, the name and the remainder up to `>`. */
+const TAG = `<(/?)([a-z_][\\w.:-]*)(${ATTRIBUTES}|/?)>`;
+
+/** Comments and CDATA sections match so that markup inside them does not. */
+const MARKUP_PATTERN = new RegExp(`${COMMENT_OR_CDATA}|<!DOCTYPE|${TAG}`, 'gi');
 
 /** Matches a well-formed quoted value, or else captures one with any mix of quotation marks. */
 const ATTRIBUTE_VALUE_PATTERN =

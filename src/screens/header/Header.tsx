@@ -1,13 +1,25 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { GlassButton } from '@/src/components/GlassButton';
 import { useLayout } from '@/src/layout/LayoutContext';
+import { listRoutes } from '@/src/patch/routes';
+import { formatCount } from '@/src/presets/formatCount';
 import type { InstrumentNavigation } from '@/src/screens/navigation';
+import { PerformanceStatus } from '@/src/screens/status/PerformanceStatus';
 import { useServices } from '@/src/services/ServicesContext';
+import { useLibraryStore } from '@/src/state/library/useLibraryStore';
+import { usePatchStore } from '@/src/state/patchHooks';
 import { SPACING } from '@/src/theme/metrics';
 
+import { HeaderMenu } from './HeaderMenu';
 import { HistoryButtons } from './HistoryButtons';
+import { PresetSelector } from './PresetSelector';
+import { RouteCountBadge } from './RouteCountBadge';
+
+const MIN_WIDTH_FOR_HOST_TEMPO = 480;
+const MIN_WIDTH_FOR_EDIT_BUTTONS = 640;
 
 interface HeaderProps {
   navigation: InstrumentNavigation;
@@ -16,8 +28,16 @@ interface HeaderProps {
 }
 
 export function Header({ navigation, keyboardToggle }: HeaderProps) {
-  const isWholePanel = useLayout().variant !== 'compact';
+  const { variant, width } = useLayout();
   const { mode } = useServices();
+  const savePreset = useLibraryStore((state) => state.savePreset);
+  const routeCount = usePatchStore(({ patch }) => listRoutes(patch.values).length);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isWide = variant === 'landscape';
+  const hasEditButtons = width >= MIN_WIDTH_FOR_EDIT_BUTTONS;
+  // The keyboard strip shows the tempo while it is visible.
+  const hasHostTempo =
+    mode === 'plugin' && !keyboardToggle?.isKeyboardVisible && width >= MIN_WIDTH_FOR_HOST_TEMPO;
 
   function getOverlayButtonProps(name: 'presets' | 'modulation' | 'settings') {
     const isSelected = navigation.overlayName === name;
@@ -26,28 +46,59 @@ export function Header({ navigation, keyboardToggle }: HeaderProps) {
       onTap: () => (isSelected ? navigation.closeOverlay() : navigation.openOverlay({ name })),
     };
   }
+  const browserButtonProps = getOverlayButtonProps('presets');
 
   return (
-    <View style={styles.header}>
-      <GlassButton label="Presets" icon="sidebar.left" {...getOverlayButtonProps('presets')} />
-      {isWholePanel && (
-        <AppText variant="title" accessibilityRole="header">
-          Toliman
-        </AppText>
-      )}
-      <HistoryButtons />
-      <View style={styles.center} />
-      {isWholePanel && <GlassButton label="Mod" {...getOverlayButtonProps('modulation')} />}
-      {keyboardToggle && (
-        <GlassButton
-          label="Keyboard"
-          icon="pianokeys"
-          isSelected={keyboardToggle.isKeyboardVisible}
-          onTap={keyboardToggle.toggleKeyboard}
+    <View testID="header" style={styles.header}>
+      <View style={[styles.group, isWide && styles.wideGroup]}>
+        {isWide ? (
+          <>
+            <GlassButton label="Presets" icon="sidebar.left" {...browserButtonProps} />
+            <AppText variant="title" accessibilityRole="header" style={styles.title}>
+              Toliman
+            </AppText>
+          </>
+        ) : (
+          <GlassButton label="More" icon="ellipsis" onTap={() => setIsMenuOpen(true)} />
+        )}
+        {hasEditButtons && <HistoryButtons />}
+      </View>
+
+      <View style={isWide ? styles.wideSelector : styles.selector}>
+        <PresetSelector
+          isBrowserOpen={browserButtonProps.isSelected}
+          onToggleBrowser={browserButtonProps.onTap}
         />
-      )}
-      {mode === 'standalone' && (
-        <GlassButton label="Settings" icon="gearshape" {...getOverlayButtonProps('settings')} />
+      </View>
+
+      <View style={[styles.group, styles.trailingGroup, isWide && styles.wideGroup]}>
+        {hasHostTempo && <PerformanceStatus />}
+        {hasEditButtons && <GlassButton label="Save" onTap={savePreset} />}
+        {variant !== 'compact' && (
+          <GlassButton
+            label="Mod"
+            aria-valuetext={formatCount(routeCount, 'route')}
+            {...getOverlayButtonProps('modulation')}
+          >
+            {routeCount > 0 && <RouteCountBadge routeCount={routeCount} />}
+          </GlassButton>
+        )}
+        {isWide && <GlassButton label="More" icon="ellipsis" onTap={() => setIsMenuOpen(true)} />}
+        {keyboardToggle && (
+          <GlassButton
+            label="Keyboard"
+            icon="pianokeys"
+            isSelected={keyboardToggle.isKeyboardVisible}
+            onTap={keyboardToggle.toggleKeyboard}
+          />
+        )}
+        {mode === 'standalone' && (
+          <GlassButton label="Settings" icon="gearshape" {...getOverlayButtonProps('settings')} />
+        )}
+      </View>
+
+      {isMenuOpen && (
+        <HeaderMenu hasEditItems={!hasEditButtons} onDismiss={() => setIsMenuOpen(false)} />
       )}
     </View>
   );
@@ -60,5 +111,11 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     paddingHorizontal: SPACING.margin,
   },
-  center: { flex: 1 },
+  group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  // Equal widths on both sides center the selector.
+  wideGroup: { flex: 1 },
+  trailingGroup: { justifyContent: 'flex-end' },
+  title: { paddingLeft: SPACING.tight, paddingRight: SPACING.margin },
+  selector: { flex: 1 },
+  wideSelector: { width: 340 },
 });

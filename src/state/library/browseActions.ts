@@ -37,7 +37,7 @@ export function createBrowseActions(context: ActionContext): BrowseActions {
   }
 
   return {
-    refresh() {
+    refreshLibrary() {
       set({ ...readUserPresets(), ...readFavorites() });
       resetUnavailableFilter();
       synchronizeLoadedPreset(context);

@@ -1,10 +1,10 @@
-import { flattenPatch, unflattenPatch } from '@/src/patch/flatPatch';
+import { flattenPatch } from '@/src/patch/flatPatch';
 import { FACTORY_PRESETS } from '@/src/presets/factoryCatalog.generated';
 import { createLastPresetRepository } from '@/src/storage/lastPresetRepository';
 
 import { selectHasUnsavedChanges } from '../patchStore';
 import type { ActionContext, LibraryDependencies } from './libraryState';
-import { applyInitPatch, applyPreset, synchronizeLoadedPreset } from './loadedPreset';
+import { applyInitPatch, applyPreset, getLivePatch, synchronizeLoadedPreset } from './loadedPreset';
 import { findPreset } from './presetLookup';
 
 /** A drag changes the patch on every frame; the draft is written at most once per interval. */
@@ -32,7 +32,8 @@ export function restoreLastPreset(context: ActionContext): void {
 }
 
 /** Stores the loaded preset's id and the draft as they change. Returns the disconnect function. */
-export function persistLastPreset({ services, patchStore, toastStore }: LibraryDependencies) {
+export function persistLastPreset(dependencies: LibraryDependencies): () => void {
+  const { services, patchStore, toastStore } = dependencies;
   const repository = createLastPresetRepository(services.storage.preferences);
   let pendingWrite: ReturnType<typeof setTimeout> | undefined;
   let hasReportedFailure = false;
@@ -41,9 +42,7 @@ export function persistLastPreset({ services, patchStore, toastStore }: LibraryD
     clearTimeout(pendingWrite);
     pendingWrite = undefined;
     const state = patchStore.getState();
-    const draft = selectHasUnsavedChanges(state)
-      ? unflattenPatch(state.patch, services.system.createUuid)
-      : undefined;
+    const draft = selectHasUnsavedChanges(state) ? getLivePatch(dependencies) : undefined;
     try {
       repository.write({ presetId: state.presetId, presetName: state.presetName, draft });
       hasReportedFailure = false;

@@ -25,7 +25,7 @@ export interface ImportRequest {
 export interface LibraryData {
   tab: LibraryTab;
   query: PresetQuery;
-  /** Empty until the first `refresh`, so that launch time is independent of the library's size. */
+  /** Empty until the first `refreshLibrary`, so that launch time is independent of the library's size. */
   userPresets: readonly PresetSummary[];
   favoriteIds: ReadonlySet<string>;
   unreadablePresetIds: readonly string[];
@@ -45,8 +45,8 @@ export interface LibraryData {
 
 export interface BrowseActions {
   /** Reads the storage again; other processes write to it too. */
-  refresh(): void;
-  /** The part of `refresh` that concerns the loaded preset. It reads no other preset. */
+  refreshLibrary(): void;
+  /** The part of `refreshLibrary` that concerns the loaded preset. It reads no other preset. */
   refreshLoadedPreset(): void;
   selectTab(tab: LibraryTab): void;
   updateQuery(changes: Partial<PresetQuery>): void;
@@ -69,8 +69,8 @@ export interface LoadActions {
 /** A boolean result is false if the write failed, which the calling form then reports. */
 export interface WriteActions {
   /** Opens the Save As dialog unless a user preset is loaded. */
-  save(): void;
-  saveAs(label: PresetLabel): boolean;
+  savePreset(): void;
+  savePresetAs(label: PresetLabel): boolean;
   saveImportedPreset(content: PresetContent): boolean;
   renamePreset(presetId: string, label: PresetLabel): boolean;
   duplicatePreset(presetId: string): void;
@@ -80,6 +80,8 @@ export interface WriteActions {
 
 export interface ShareActions {
   copyPresetXml(presetId: string): Promise<void>;
+  /** Copies the sound as it plays, with its unsaved changes. */
+  copyLivePatchXml(): Promise<void>;
   exportPresetFile(presetId: string): Promise<void>;
 }
 

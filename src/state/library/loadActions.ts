@@ -28,7 +28,7 @@ export function createLoadActions(context: ActionContext): LoadActions {
 
   /** The browser's list or, while that is empty, the factory bank. */
   function listSteppablePresets(): PresetSummary[] {
-    if (get().tab === 'user') get().refresh();
+    if (get().tab === 'user') get().refreshLibrary();
     const { query, favoriteIds } = get();
     const listedPresets = queryPresets(selectTabPresets(get()), query, favoriteIds);
     if (listedPresets.length > 0) return listedPresets;

@@ -5,10 +5,15 @@ import {
   unflattenPatch,
   type ParameterValues,
 } from '@/src/patch/flatPatch';
+import type { Patch } from '@/src/patch/patch';
 import { INIT_PRESET_NAME } from '@/src/presets/preset';
 
-import type { ActionContext } from './libraryState';
+import type { ActionContext, LibraryDependencies } from './libraryState';
 import { findPreset, type LibraryPreset } from './presetLookup';
+
+export function getLivePatch({ patchStore, services }: LibraryDependencies): Patch {
+  return unflattenPatch(patchStore.getState().patch, services.system.createUuid);
+}
 
 export function applyPreset({ patchStore, set }: ActionContext, preset: LibraryPreset): void {
   const { id, name, tab, category } = preset;

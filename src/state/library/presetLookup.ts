@@ -29,7 +29,7 @@ export function findPresetOrReport(context: ActionContext, id: string): LibraryP
   const preset = findPreset(context, id);
   if (!preset) {
     context.toastStore.getState().showToast('error', 'That preset was deleted or can’t be read.');
-    context.get().refresh();
+    context.get().refreshLibrary();
   }
   return preset;
 }

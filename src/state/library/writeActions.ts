@@ -1,16 +1,16 @@
-import { unflattenPatch } from '@/src/patch/flatPatch';
-import type { Patch } from '@/src/patch/patch';
+import { formatCount } from '@/src/presets/formatCount';
 import type { UserPreset } from '@/src/presets/preset';
 import { UNFILTERED_QUERY } from '@/src/presets/presetQuery';
 
 import type { ActionContext, WriteActions } from './libraryState';
+import { getLivePatch } from './loadedPreset';
 import { findPresetOrReport } from './presetLookup';
 
 export const SAVE_FAILURE_MESSAGE = 'Couldn’t save the preset. Free up storage and try again.';
 
 export function createWriteActions(context: ActionContext): WriteActions {
   const { services, patchStore, toastStore, presetRepository, get, set } = context;
-  const { createUuid, playHaptic } = services.system;
+  const { playHaptic } = services.system;
   const { showToast } = toastStore.getState();
 
   /** Returns false if `write` throws. Otherwise shows the message that it returns. */
@@ -23,12 +23,8 @@ export function createWriteActions(context: ActionContext): WriteActions {
       playHaptic('error');
       return false;
     } finally {
-      get().refresh();
+      get().refreshLibrary();
     }
-  }
-
-  function getLivePatch(): Patch {
-    return unflattenPatch(patchStore.getState().patch, createUuid);
   }
 
   function markLivePatchSaved({ id, name }: UserPreset): void {
@@ -41,7 +37,7 @@ export function createWriteActions(context: ActionContext): WriteActions {
   }
 
   return {
-    save() {
+    savePreset() {
       get().refreshLoadedPreset();
       if (get().loadedPresetOrigin?.tab !== 'user') {
         get().openDialog({ kind: 'saveAs' });
@@ -49,16 +45,16 @@ export function createWriteActions(context: ActionContext): WriteActions {
       }
       const isSaved = attemptWrite(() => {
         const { presetId } = patchStore.getState();
-        const preset = presetRepository.updatePreset(presetId, { patch: getLivePatch() });
+        const preset = presetRepository.updatePreset(presetId, { patch: getLivePatch(context) });
         markLivePatchSaved(preset);
         return `Saved “${preset.name}”`;
       });
       if (!isSaved) showToast('error', SAVE_FAILURE_MESSAGE);
     },
 
-    saveAs: (label) =>
+    savePresetAs: (label) =>
       attemptWrite(() => {
-        const preset = presetRepository.createPreset({ ...label, patch: getLivePatch() });
+        const preset = presetRepository.createPreset({ ...label, patch: getLivePatch(context) });
         markLivePatchSaved(preset);
         revealUserPreset(preset);
         return `Saved “${preset.name}”`;
@@ -102,7 +98,7 @@ export function createWriteActions(context: ActionContext): WriteActions {
       const isSaved = attemptWrite(() => {
         const presets = get().recoverablePresetIds.map(presetRepository.recoverPreset);
         presets.forEach(revealUserPreset);
-        return `Recovered ${presets.length} ${presets.length === 1 ? 'preset' : 'presets'}`;
+        return `Recovered ${formatCount(presets.length, 'preset')}`;
       });
       if (!isSaved) showToast('error', SAVE_FAILURE_MESSAGE);
     },
