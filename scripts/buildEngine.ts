@@ -1,4 +1,8 @@
 // Compiles the C++ engine to WebAssembly and bundles its AudioWorklet processor. Needs only Node.
+//
+// `npm run build:engine` passes two V8 options that cut the CPU time to a third. The compiler is
+// itself WebAssembly: `--liftoff-only` skips optimizing it, and `--single-threaded-gc` avoids a
+// major collection each time its memory grows.
 import { createHash } from 'node:crypto';
 import {
   existsSync,
