@@ -51,8 +51,11 @@ const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE + SPACING.tight,
     flexDirection: 'row',
+    // In the narrowest windows, a wide control moves below the title.
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.margin,
+    alignContent: 'center',
+    columnGap: SPACING.margin,
     paddingHorizontal: SPACING.inset,
   },
   separator: {
@@ -62,5 +65,5 @@ const styles = StyleSheet.create({
     right: 0,
     height: StyleSheet.hairlineWidth,
   },
-  text: { flex: 1, paddingVertical: 10 },
+  text: { flex: 1, minWidth: 60, paddingVertical: 10 },
 });

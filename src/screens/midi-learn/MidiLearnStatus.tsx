@@ -3,21 +3,19 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { Pill } from '@/src/components/Pill';
-import { useAnnouncement } from '@/src/components/useAnnouncement';
 import { useColors } from '@/src/theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/theme/metrics';
 
 interface MidiLearnStatusProps {
   state: 'listening' | 'assigned';
   title: string;
-  message?: string;
+  message: string;
   action: { label: string; accessibilityLabel: string; onTap: () => void };
 }
 
 export function MidiLearnStatus({ state, title, message, action }: MidiLearnStatusProps) {
   const { accent, success } = useColors().tints;
   const tint = state === 'listening' ? accent : success;
-  useAnnouncement(message ?? title);
 
   return (
     <View style={[styles.status, { backgroundColor: tint.faint, borderColor: tint.fill }]}>
@@ -30,11 +28,9 @@ export function MidiLearnStatus({ state, title, message, action }: MidiLearnStat
         <AppText variant="control" weight="semibold" isScalable>
           {title}
         </AppText>
-        {message !== undefined && (
-          <AppText variant="caption" isScalable>
-            {message}
-          </AppText>
-        )}
+        <AppText variant="caption" isNumeric isScalable>
+          {message}
+        </AppText>
       </View>
       <Pill {...action} />
     </View>

@@ -4,35 +4,28 @@ import { useStore } from 'zustand';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { SegmentedControl } from '@/src/components/SegmentedControl';
-import { SwitchRow } from '@/src/components/SwitchRow';
 import { useSetting, useStandaloneStores } from '@/src/state/standalone/standaloneHooks';
 import { BUFFER_FRAME_OPTIONS } from '@/src/storage/settingsRepository';
 
 export function AudioSection() {
   const [bufferFrames, setBufferFrames] = useSetting('bufferFrames');
-  const [iaaEnabled, setIaaEnabled] = useSetting('iaaEnabled');
 
   return (
-    <>
-      <ListSection
-        title="Audio"
-        footer="A smaller buffer responds faster. Choose a larger one if you hear crackles."
-      >
-        <ListRow title="Buffer Size">
-          <SegmentedControl
-            groupLabel="Buffer Size"
-            labels={BUFFER_FRAME_OPTIONS.map(String)}
-            selectedIndex={BUFFER_FRAME_OPTIONS.indexOf(bufferFrames)}
-            onSelect={(index) => setBufferFrames(BUFFER_FRAME_OPTIONS[index] ?? bufferFrames)}
-            style={styles.bufferControl}
-          />
-        </ListRow>
-        <LatencyRow requestedFrames={bufferFrames} />
-      </ListSection>
-      <ListSection footer="Lets other music apps play and record Toliman. Turning it on works at once; turning it off takes effect the next time Toliman starts.">
-        <SwitchRow title="Inter-App Audio" isOn={iaaEnabled} onChange={setIaaEnabled} />
-      </ListSection>
-    </>
+    <ListSection
+      title="Audio"
+      footer="A smaller buffer responds faster. Choose a larger one if you hear crackles."
+    >
+      <ListRow title="Buffer Size">
+        <SegmentedControl
+          groupLabel="Buffer Size"
+          labels={BUFFER_FRAME_OPTIONS.map(String)}
+          selectedIndex={BUFFER_FRAME_OPTIONS.indexOf(bufferFrames)}
+          onSelect={(index) => setBufferFrames(BUFFER_FRAME_OPTIONS[index] ?? bufferFrames)}
+          style={styles.bufferControl}
+        />
+      </ListRow>
+      <LatencyRow requestedFrames={bufferFrames} />
+    </ListSection>
   );
 }
 

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Dialog } from '@/src/components/Dialog';
-import { DialogActions } from '@/src/components/DialogActions';
-import { Icon } from '@/src/components/Icon';
+import { ConfirmationDialog } from '@/src/components/ConfirmationDialog';
+import { IconButton } from '@/src/components/IconButton';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { TapArea } from '@/src/components/TapArea';
@@ -13,7 +12,7 @@ import { PARAMETER_LIST } from '@/src/patch/parameterTable';
 import { useSetting, useStandaloneStores } from '@/src/state/standalone/standaloneHooks';
 import type { ControllerAssignment } from '@/src/storage/settingsRepository';
 import { useColors } from '@/src/theme/colors';
-import { MIN_TOUCH_SIZE, SPACING } from '@/src/theme/metrics';
+import { SPACING } from '@/src/theme/metrics';
 
 export function MidiLearnSection() {
   const [assignments, setAssignments] = useSetting('controllerAssignments');
@@ -41,49 +40,37 @@ function AssignmentRow({ controller, address }: ControllerAssignment) {
   const name = getParameterName(parameter);
   return (
     <ListRow title={name} value={`CC ${controller}`}>
-      <TapArea
+      <IconButton
         accessibilityLabel={`Clear ${name}`}
+        icon="trash"
+        color={colors.tints.destructive.text}
         onTap={() => clearAssignment(address)}
         style={styles.clearButton}
-      >
-        <Icon name="trash" size={20} color={colors.tints.destructive.text} />
-      </TapArea>
+      />
     </ListRow>
   );
 }
 
 function ClearAllRow({ onConfirm }: { onConfirm: () => void }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const closeDialog = () => setIsDialogOpen(false);
   return (
     <>
       <TapArea accessibilityLabel="Clear All…" onTap={() => setIsDialogOpen(true)}>
         <ListRow title="Clear All…" tintName="destructive" />
       </TapArea>
       {isDialogOpen && (
-        <Dialog
+        <ConfirmationDialog
           title="Clear all assignments?"
           message="Your keyboard’s controls will no longer move these knobs."
-          onDismiss={closeDialog}
-        >
-          <DialogActions
-            actions={[
-              { label: 'Cancel', onTap: closeDialog },
-              { label: 'Clear All', emphasis: 'destructive', onTap: onConfirm },
-            ]}
-          />
-        </Dialog>
+          confirmLabel="Clear All"
+          onConfirm={onConfirm}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  clearButton: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: -SPACING.gap,
-  },
+  clearButton: { marginHorizontal: -SPACING.gap },
 });

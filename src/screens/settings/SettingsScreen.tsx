@@ -6,25 +6,43 @@ import { DoneButton } from '@/src/components/DoneButton';
 import { Notice } from '@/src/components/Notice';
 import { OverlayCard } from '@/src/components/OverlayCard';
 import { useLayout } from '@/src/layout/LayoutContext';
+import { clampNumber } from '@/src/patch/parameter';
 import { useStandaloneStores } from '@/src/state/standalone/standaloneHooks';
 import { useColors } from '@/src/theme/colors';
 import { RADII, SPACING } from '@/src/theme/metrics';
 
 import { AboutSection } from './AboutSection';
 import { AudioSection } from './AudioSection';
+import { InterAppAudioSection } from './InterAppAudioSection';
 import { MidiInputSection } from './MidiInputSection';
 import { MidiLearnSection } from './MidiLearnSection';
 import { TempoSection } from './TempoSection';
 
-const MIN_TWO_COLUMN_WIDTH = 720;
+const SECTIONS = [
+  MidiInputSection,
+  TempoSection,
+  AudioSection,
+  InterAppAudioSection,
+  MidiLearnSection,
+  AboutSection,
+];
+const MIN_COLUMN_WIDTH = 340;
+const MAX_COLUMN_COUNT = 3;
+
+/** Divides `SECTIONS`, in order, among as many columns as fit `width`. */
+function distributeSections(width: number) {
+  const columnCount = clampNumber(Math.floor(width / MIN_COLUMN_WIDTH), 1, MAX_COLUMN_COUNT);
+  const sectionCount = Math.ceil(SECTIONS.length / columnCount);
+  return Array.from({ length: columnCount }, (_, index) =>
+    SECTIONS.slice(index * sectionCount, (index + 1) * sectionCount),
+  );
+}
 
 export function SettingsScreen({ onClose }: { onClose: () => void }) {
   const colors = useColors();
   const { width, isShort } = useLayout();
   const { settingsStore } = useStandaloneStores();
   const wasRecordUnreadable = useStore(settingsStore, (state) => state.wasRecordUnreadable);
-  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
-  const columnStyle = [styles.stack, hasTwoColumns && styles.column];
 
   return (
     <OverlayCard onClose={onClose} style={styles.card}>
@@ -49,16 +67,14 @@ export function SettingsScreen({ onClose }: { onClose: () => void }) {
               messages={['Toliman started with the defaults. Your presets aren’t affected.']}
             />
           )}
-          <View style={[styles.stack, hasTwoColumns && styles.columns]}>
-            <View style={columnStyle}>
-              <MidiInputSection />
-              <MidiLearnSection />
-            </View>
-            <View style={columnStyle}>
-              <TempoSection />
-              <AudioSection />
-              <AboutSection />
-            </View>
+          <View style={styles.columns}>
+            {distributeSections(width).map((sections, columnIndex) => (
+              <View key={columnIndex} style={styles.column}>
+                {sections.map((Section, index) => (
+                  <Section key={index} />
+                ))}
+              </View>
+            ))}
           </View>
         </ScrollView>
       </View>
@@ -67,7 +83,7 @@ export function SettingsScreen({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  card: { maxWidth: 860 },
+  card: { maxWidth: 1100 },
   canvas: { flexShrink: 1, borderRadius: RADII.dialog, overflow: 'hidden' },
   header: {
     flexDirection: 'row',
@@ -79,7 +95,6 @@ const styles = StyleSheet.create({
   },
   shortHeader: { paddingVertical: SPACING.tight },
   content: { gap: SPACING.inset, padding: SPACING.inset },
-  stack: { gap: SPACING.wide },
   columns: { flexDirection: 'row', gap: SPACING.inset },
-  column: { flex: 1 },
+  column: { flex: 1, gap: SPACING.wide },
 });

@@ -1,14 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
-import { Pill } from '@/src/components/Pill';
-import { TapArea } from '@/src/components/TapArea';
+import { ValueStepper } from '@/src/components/ValueStepper';
 import { formatNumber } from '@/src/patch/formatValue';
 import { useServices } from '@/src/services/ServicesContext';
 import { useSetting } from '@/src/state/standalone/standaloneHooks';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/storage/settingsRepository';
 import { useColors } from '@/src/theme/colors';
-import { MIN_TOUCH_SIZE, SPACING } from '@/src/theme/metrics';
 
 interface TempoStepperProps {
   isLarge?: boolean;
@@ -21,44 +19,37 @@ export function TempoStepper({ isLarge = false, onRequestEntry }: TempoStepperPr
   const { accent } = useColors().tints;
   const { system } = useServices();
   const [tempoBpm, setTempoBpm] = useSetting('tempoBpm');
+  const tempoText = formatNumber('bpm', tempoBpm);
 
-  function getStepButtonProps(targetBpm: number) {
-    return {
-      isIconOnly: true,
-      height: isLarge ? MIN_TOUCH_SIZE : undefined,
-      isDisabled: targetBpm < MIN_TEMPO_BPM || targetBpm > MAX_TEMPO_BPM,
-      onTap() {
-        setTempoBpm(targetBpm);
-        system.playHaptic('light');
-      },
-    };
+  function stepTempo(direction: 1 | -1) {
+    setTempoBpm(direction > 0 ? Math.floor(tempoBpm) + 1 : Math.ceil(tempoBpm) - 1);
+    system.playHaptic('light');
   }
 
   return (
-    <View style={styles.stepper}>
-      <Pill label="Decrease tempo" icon="minus" {...getStepButtonProps(Math.ceil(tempoBpm) - 1)} />
-      <TapArea
-        accessibilityLabel={formatNumber('bpm', tempoBpm)}
-        accessibilityHint="Lets you type a tempo"
-        onTap={onRequestEntry}
-        style={styles.value}
-      >
-        <AppText variant={isLarge ? 'largeTitle' : 'body'} color={accent.text} isNumeric>
-          {formatNumber('bpm', tempoBpm)}
-        </AppText>
-      </TapArea>
-      <Pill label="Increase tempo" icon="plus" {...getStepButtonProps(Math.floor(tempoBpm) + 1)} />
-    </View>
+    <ValueStepper
+      decrementButton={{
+        accessibilityLabel: 'Decrease tempo',
+        icon: 'minus',
+        isDisabled: tempoBpm <= MIN_TEMPO_BPM,
+      }}
+      incrementButton={{
+        accessibilityLabel: 'Increase tempo',
+        icon: 'plus',
+        isDisabled: tempoBpm >= MAX_TEMPO_BPM,
+      }}
+      entryButton={{ accessibilityLabel: tempoText, onTap: onRequestEntry }}
+      onStep={stepTempo}
+      style={isLarge ? styles.large : styles.inline}
+    >
+      <AppText variant={isLarge ? 'largeTitle' : 'headline'} color={accent.text} isNumeric>
+        {tempoText}
+      </AppText>
+    </ValueStepper>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
-  value: {
-    flexGrow: 1,
-    minWidth: 88,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  large: { height: 56 },
+  inline: { width: 184, marginVertical: 6 },
 });

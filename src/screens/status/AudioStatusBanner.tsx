@@ -9,7 +9,7 @@ import type { AudioState } from '@/src/state/standalone/audioStore';
 import { useStandaloneStores } from '@/src/state/standalone/standaloneHooks';
 import { SPACING } from '@/src/theme/metrics';
 
-function describeProblem({ status, isInterrupted }: AudioState) {
+function describeProblem({ status, isInterrupted, failureCount }: AudioState) {
   if (isInterrupted) {
     return {
       tintName: 'warning',
@@ -21,7 +21,8 @@ function describeProblem({ status, isInterrupted }: AudioState) {
   if (status.state === 'failed') {
     return {
       tintName: 'destructive',
-      title: 'Audio couldn’t start',
+      title:
+        failureCount > 1 ? `Still no audio after ${failureCount} tries` : 'Audio couldn’t start',
       message: status.reason,
       actionLabel: 'Retry',
     } as const;

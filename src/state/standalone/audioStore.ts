@@ -2,37 +2,34 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AudioStatus, SynthEngine } from '@/src/services/SynthEngine';
 
-import type { ToastStore } from '../toastStore';
-
 export interface AudioState {
   status: AudioStatus;
   isInterrupted: boolean;
+  /** The number of consecutive failed starts. */
+  failureCount: number;
 }
 
 export type AudioStore = StoreApi<AudioState>;
 
 export function createAudioStore(): AudioStore {
-  return createStore<AudioState>(() => ({ status: { state: 'stopped' }, isInterrupted: false }));
+  return createStore<AudioState>(() => ({
+    status: { state: 'stopped' },
+    isInterrupted: false,
+    failureCount: 0,
+  }));
 }
 
 /** Follows the audio session. Returns the disconnect function. */
-export function connectAudioStore(
-  store: AudioStore,
-  engine: SynthEngine,
-  toastStore: ToastStore,
-): () => void {
-  function handleStatusChange(status: AudioStatus) {
-    const { status: previousStatus, isInterrupted } = store.getState();
-    // The system does not always report the end of an interruption.
-    store.setState({ status, isInterrupted: isInterrupted && status.state !== 'running' });
-    // The banner does not change when a retry fails.
-    if (status.state === 'failed' && previousStatus.state === 'failed') {
-      toastStore.getState().showToast('error', 'Still no audio. Close other audio apps and retry.');
-    }
-  }
-
+export function connectAudioStore(store: AudioStore, engine: SynthEngine): () => void {
   const subscriptions = [
-    engine.addListener('audioStatusChanged', handleStatusChange),
+    engine.addListener('audioStatusChanged', (status) =>
+      store.setState(({ isInterrupted, failureCount }) => ({
+        status,
+        // The system does not always report the end of an interruption.
+        isInterrupted: isInterrupted && status.state !== 'running',
+        failureCount: status.state === 'failed' ? failureCount + 1 : 0,
+      })),
+    ),
     engine.addListener('interrupted', ({ phase }) =>
       store.setState({ isInterrupted: phase === 'began' }),
     ),

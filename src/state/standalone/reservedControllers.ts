@@ -2,9 +2,9 @@ const FIRST_CHANNEL_MODE_CONTROLLER = 120;
 
 /** The engine plays these itself, or a keyboard sends them as one part of another message. */
 const RESERVED_CONTROLLERS = [
-  { controllers: [1], purpose: 'the mod wheel' },
+  { controllers: [1], purpose: 'modulation' },
   { controllers: [7], purpose: 'volume' },
-  { controllers: [64], purpose: 'the sustain pedal' },
+  { controllers: [64], purpose: 'sustain' },
   { controllers: [0, 32], purpose: 'bank select' },
   { controllers: [88], purpose: 'note velocity' },
   { controllers: [6, 38, 96, 97, 98, 99, 100, 101], purpose: 'data entry' },

@@ -38,7 +38,7 @@ export function connectStandaloneStores(
   const { engine } = services;
   const disconnectFunctions = [
     connectSettingsStore(stores.settingsStore, engine, stores.tempoStore),
-    connectAudioStore(stores.audioStore, engine, stores.toastStore),
+    connectAudioStore(stores.audioStore, engine),
     connectMidiDeviceStore(stores.midiDeviceStore, engine, stores),
     connectControllerInput(engine, stores),
     connectKeepAwake(services),
