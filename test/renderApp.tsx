@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { flattenPatch, INIT_PATCH } from '@/src/patch/flatPatch';
 import { InstrumentProviders } from '@/src/screens/frame/InstrumentProviders';
 
 import { createFakeServices } from './fakeServices';
@@ -31,5 +32,15 @@ export function renderApp({
     ),
   });
   resizeApp(size);
+  return services;
+}
+
+/** Like `renderApp`, with the Init patch and `patchFields` in place of the first-launch preset. */
+export function renderAppWithPatch(patchFields = {}, options = {}) {
+  const services = renderApp(options);
+  const flatPatch = flattenPatch({ ...INIT_PATCH, ...patchFields });
+  const patch = { ...flatPatch, presetId: '', presetName: 'Init', hasUnsavedChanges: false };
+  services.engine.setPatch(patch);
+  act(() => services.engine.emit('patchReplaced', patch));
   return services;
 }

@@ -25,3 +25,11 @@ export async function openPreview(
   await page.goto(path);
   await page.getByTestId('layout-root').getByRole('button').first().waitFor();
 }
+
+/** Loads the Init patch, a plain sine, through the header's menu. */
+export async function loadInitPatch(page) {
+  await page.getByRole('button', { name: 'More', exact: true }).tap();
+  await page.getByRole('button', { name: 'New preset' }).tap();
+  await page.getByRole('button', { name: 'Preset: Init' }).waitFor();
+  await page.getByRole('button', { name: 'New preset' }).waitFor({ state: 'detached' });
+}

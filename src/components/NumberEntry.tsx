@@ -5,6 +5,7 @@ import { ENTRY_UNITS, formatEntry, parseEntry } from '@/src/patch/parseValue';
 
 import { AppText } from './AppText';
 import { DialogActions } from './DialogActions';
+import { PreselectedTextInput } from './PreselectedTextInput';
 import { TextField } from './TextField';
 
 const MAX_TEXT_LENGTH = 24;
@@ -48,8 +49,7 @@ export function NumberEntry({ spec, value, onSubmit, onCancel, children }: Numbe
         value={text}
         onChangeText={changeText}
         onSubmitEditing={submitEntry}
-        autoFocus
-        selectTextOnFocus
+        InputComponent={PreselectedTextInput}
         autoCapitalize="none"
         maxLength={MAX_TEXT_LENGTH}
         // The decimal pad has no minus sign.

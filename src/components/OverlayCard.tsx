@@ -20,7 +20,7 @@ export function OverlayCard({ onClose, style, children }: OverlayCardProps) {
   return (
     <View style={styles.container} onAccessibilityEscape={onClose}>
       <Backdrop color={colors.panelScrim} onDismiss={onClose} />
-      <GlassSurface isElevated style={[styles.card, style]}>
+      <GlassSurface testID="overlay-card" isElevated style={[styles.card, style]}>
         {children}
       </GlassSurface>
     </View>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Knob } from '@/src/components/Knob';
+import { useLayout } from '@/src/layout/LayoutContext';
 import { formatParameterValue } from '@/src/patch/formatValue';
 import { getModulatedPositions } from '@/src/patch/modulatedPositions';
 import {
@@ -15,6 +16,9 @@ import type { TintName } from '@/src/theme/colors';
 
 import { ParameterEntryDialog } from './ParameterEntryDialog';
 import { useKnobEditing } from './useKnobEditing';
+
+/** A 13-inch iPad in landscape has room for larger dials. */
+const LARGE_LAYOUT = { width: 1340, height: 940, dialScale: 1.2 };
 
 interface ParameterKnobProps {
   parameter: NumberParameter | ChoiceParameter;
@@ -31,6 +35,8 @@ export function ParameterKnob({
   ...knobProps
 }: ParameterKnobProps) {
   const value = useParameterValue(parameter);
+  const { width, height } = useLayout();
+  const isLargeLayout = width >= LARGE_LAYOUT.width && height >= LARGE_LAYOUT.height;
   const tempoBpm = useTempoBpm();
   const modulationPositions = usePatchStore(
     useShallow(({ patch }) => getModulatedPositions(patch.values, parameter, tempoBpm)),
@@ -47,6 +53,7 @@ export function ParameterKnob({
         position={convertValueToPosition(parameter, value)}
         isBipolar={parameter.min < 0}
         modulationPositions={modulationPositions}
+        scale={isLargeLayout ? LARGE_LAYOUT.dialScale : 1}
         {...editingProps}
         {...knobProps}
       />

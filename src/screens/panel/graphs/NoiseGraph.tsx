@@ -17,7 +17,7 @@ export function NoiseGraph() {
     <Graph inset={SPACING.margin} style={panelStyles.fill}>
       {(size) => (
         <>
-          <Curve points={createNoisePoints(mode, 1)} size={size} color={tint.faint} />
+          <Curve points={createNoisePoints(mode, 1)} size={size} color={tint.fill} />
           <Curve
             points={createNoisePoints(mode, level)}
             size={size}

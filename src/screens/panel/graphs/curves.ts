@@ -3,7 +3,7 @@ import { createPolylinePath, type Point } from '@/src/components/svgPaths';
 import type { Size } from '@/src/layout/layout';
 import type { Envelope, LfoShape, NoiseMode } from '@/src/patch/patch';
 
-const CURVE_SEGMENT_COUNT = 32;
+const CURVE_SEGMENT_COUNT = 48;
 const SUSTAIN_WIDTH = 0.2;
 const ENVELOPE_CURVATURE = 5;
 
@@ -11,12 +11,9 @@ export function createCurvePath(points: readonly Point[], { width, height }: Siz
   return createPolylinePath(points.map(([x, y]) => [x * width, (1 - y) * height]));
 }
 
-function sampleCurve(
-  segmentCount: number,
-  getPoint: (progress: number, index: number) => Point,
-): Point[] {
-  return Array.from({ length: segmentCount + 1 }, (_, index) =>
-    getPoint(index / segmentCount, index),
+function sampleCurve(getPoint: (progress: number) => Point): Point[] {
+  return Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) =>
+    getPoint(index / CURVE_SEGMENT_COUNT),
   );
 }
 
@@ -29,7 +26,7 @@ function createStepPoints(levels: readonly number[]): Point[] {
 
 function createFallPoints([startX, startY]: Point, [endX, endY]: Point): Point[] {
   const floor = Math.exp(-ENVELOPE_CURVATURE);
-  return sampleCurve(CURVE_SEGMENT_COUNT, (progress) => {
+  return sampleCurve((progress) => {
     const remainder = (Math.exp(-ENVELOPE_CURVATURE * progress) - floor) / (1 - floor);
     return [startX + (endX - startX) * progress, endY + (startY - endY) * remainder];
   });
@@ -50,10 +47,7 @@ export function createEnvelopePoints({ attackMs, decayMs, sustain, releaseMs }: 
 }
 
 const LFO_CYCLES: Record<LfoShape, readonly Point[]> = {
-  sine: sampleCurve(CURVE_SEGMENT_COUNT, (phase) => [
-    phase,
-    (1 + Math.sin(2 * Math.PI * phase)) / 2,
-  ]),
+  sine: sampleCurve((phase) => [phase, (1 + Math.sin(2 * Math.PI * phase)) / 2]),
   triangle: [
     [0, 0.5],
     [0.25, 1],
@@ -75,17 +69,22 @@ export function createLfoPoints(shape: LfoShape, cycleCount: number): Point[] {
   );
 }
 
-/** A fixed, irregular sequence in [-1, 1]. */
-function getPseudorandomValue(index: number): number {
-  return (Math.sin((index + 1) * 12.9898) * 43758.5453) % 1;
+/** A fixed sequence, uniform in [-1, 1), from a linear congruential generator. */
+function createNoiseSamples(sampleCount: number): number[] {
+  let state = 1;
+  return Array.from({ length: sampleCount }, () => {
+    state = (Math.imul(state, 1664525) + 1013904223) | 0;
+    return state / 2 ** 31;
+  });
 }
 
 /** Depicts the noise at `level`: two-valued steps for lo-fi, and uniform values for white. */
 export function createNoisePoints(mode: NoiseMode, level: number): Point[] {
   const getY = (sample: number) => (1 + sample * level) / 2;
   return mode === 'lofi'
-    ? createStepPoints(
-        Array.from({ length: 40 }, (_, index) => getY(Math.sign(getPseudorandomValue(index)))),
-      )
-    : sampleCurve(140, (x, index) => [x, getY(getPseudorandomValue(index))]);
+    ? createStepPoints(createNoiseSamples(40).map(Math.sign).map(getY))
+    : createNoiseSamples(140).map((sample, index, { length }) => [
+        index / (length - 1),
+        getY(sample),
+      ]);
 }

@@ -6,6 +6,7 @@ import { getOption } from '@/src/patch/parameter';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import type { PairIndex } from '@/src/patch/patch';
 import { listRoutes } from '@/src/patch/routes';
+import { formatCount } from '@/src/presets/formatCount';
 import { useIsToggleOn, usePatchStore } from '@/src/state/patchHooks';
 import { SPACING } from '@/src/theme/metrics';
 
@@ -26,11 +27,6 @@ interface LfoSectionProps {
   selector?: ReactNode;
 }
 
-function formatRouteCount(routeCount: number): string {
-  if (routeCount === 0) return 'No routes';
-  return routeCount === 1 ? '1 route' : `${routeCount} routes`;
-}
-
 export function LfoSection({ lfoIndex, arrangement, selector }: LfoSectionProps) {
   const { shape, sync, rateHz, division, retrigger } = PARAMETERS.lfo[lfoIndex];
   const rateParameter = useIsToggleOn(sync) ? division : rateHz;
@@ -43,7 +39,7 @@ export function LfoSection({ lfoIndex, arrangement, selector }: LfoSectionProps)
     <SectionCard>
       <SectionHeader leading={selector} title={selector ? undefined : shape.section}>
         <AppText variant="caption" isSecondary>
-          {formatRouteCount(routeCount)}
+          {routeCount === 0 ? 'No routes' : formatCount(routeCount, 'route')}
         </AppText>
       </SectionHeader>
       <View style={arrangement === 'row' ? panelStyles.row : styles.column}>

@@ -13,8 +13,8 @@ import { LevelCard } from './LevelCard';
 import { SectionCard, SectionHeader, type Arrangement } from './Section';
 
 const MODE_DESCRIPTIONS: Record<NoiseMode, string> = {
-  lofi: 'Digital grit that follows the pitch of each note. Osc 1’s envelope shapes it.',
-  white: 'Even hiss for breath and percussion. Osc 1’s envelope shapes it.',
+  lofi: 'Digital grit at each note’s pitch, shaped by the Osc 1 envelope.',
+  white: 'Hiss for breath and drums, shaped by the Osc 1 envelope.',
 };
 
 /** The small card of the whole panel. */
