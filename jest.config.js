@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
+
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/ios/', '<rootDir>/dev/dist/'],
@@ -20,6 +22,10 @@ module.exports = {
       preset: 'jest-expo/ios',
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['<rootDir>/**/*.test.tsx'],
+      // The bottom sheet's worklets must pass through Babel, as they do in Metro.
+      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(@gorhom|'),
+      ),
       setupFilesAfterEnv: ['<rootDir>/test/setupReactNative.ts'],
     },
   ],

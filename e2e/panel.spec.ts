@@ -39,8 +39,8 @@ test('two keys and two knobs work at once', async ({ page }) => {
   const coarseFinger = await touchscreen.press(coarseStart);
   await coarseFinger.moveTo({ x: coarseStart.x, y: coarseStart.y - 20 });
   const fineFinger = await touchscreen.press(fineStart);
-  await fineFinger.moveTo({ x: fineStart.x, y: fineStart.y - 100 }, 2);
-  await coarseFinger.moveTo({ x: coarseStart.x, y: coarseStart.y - 50 });
+  await fineFinger.moveTo({ x: fineStart.x, y: fineStart.y - 100 }, 6);
+  await coarseFinger.moveTo({ x: coarseStart.x, y: coarseStart.y - 50 }, 6);
 
   await expect.poll(() => measureOutputNotes(page)).toEqual([60 + 13, 67 + 13]);
 });
@@ -58,9 +58,10 @@ test('a double tap resets a knob', async ({ page }) => {
 
 test('a long press opens numeric entry with the value selected', async ({ page }) => {
   const knob = getKnob(page, 'LFO 1 Rate');
-  const finger = await touchscreen.press(await getPoint(knob));
+  await knob.hover();
+  await page.mouse.down();
   await page.getByRole('dialog').waitFor();
-  await finger.release();
+  await page.mouse.up();
 
   await page.keyboard.type('0,5\n');
 

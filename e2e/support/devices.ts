@@ -1,3 +1,9 @@
+export interface Device {
+  width: number;
+  height: number;
+  insets: { top?: number; right?: number; bottom?: number; left?: number };
+}
+
 const TABLET_INSETS = { top: 24, bottom: 20 };
 
 /** Window sizes and safe-area insets, in points. */

@@ -1,22 +1,31 @@
-import { DEVICES } from './devices';
+import type { CDPSession, Page } from '@playwright/test';
 
-const sessionsByPage = new WeakMap();
+import { DEVICES, type Device } from './devices';
 
-/** One DevTools session per page, because emulation and touch state belong to a session. */
-export function getDevToolsSession(page) {
-  if (!sessionsByPage.has(page)) sessionsByPage.set(page, page.context().newCDPSession(page));
-  return sessionsByPage.get(page);
+interface PreviewOptions {
+  device?: Device;
+  colorScheme?: 'light' | 'dark';
+  path?: string;
 }
 
-export async function emulateDevice(page, { width, height, insets }) {
+const sessionsByPage = new WeakMap<Page, Promise<CDPSession>>();
+
+/** One DevTools session per page, because emulation and touch state belong to a session. */
+export function getDevToolsSession(page: Page) {
+  const session = sessionsByPage.get(page) ?? page.context().newCDPSession(page);
+  sessionsByPage.set(page, session);
+  return session;
+}
+
+export async function emulateDevice(page: Page, { width, height, insets }: Device) {
   await page.setViewportSize({ width, height });
   const session = await getDevToolsSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
 export async function openPreview(
-  page,
-  { device = DEVICES.tablet, colorScheme = 'dark', path = '/' } = {},
+  page: Page,
+  { device = DEVICES.tablet, colorScheme = 'dark', path = '/' }: PreviewOptions = {},
 ) {
   // Keeps a development server from reloading the page during a test.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
@@ -27,7 +36,7 @@ export async function openPreview(
 }
 
 /** Loads the Init patch, a plain sine, through the header's menu. */
-export async function loadInitPatch(page) {
+export async function loadInitPatch(page: Page) {
   await page.getByRole('button', { name: 'More', exact: true }).tap();
   await page.getByRole('button', { name: 'New preset' }).tap();
   await page.getByRole('button', { name: 'Preset: Init' }).waitFor();

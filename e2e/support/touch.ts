@@ -1,54 +1,59 @@
+import type { Locator, Page } from '@playwright/test';
+
 import { getDevToolsSession } from './preview';
 
+export interface PagePoint {
+  x: number;
+  y: number;
+}
+
+type TouchEventType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
+
 /** Returns the page point at fractions `xRatio` and `yRatio` of the locator's box. */
-export async function getPoint(locator, xRatio = 0.5, yRatio = 0.5) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width * xRatio, y: y + height * yRatio };
+export async function getPoint(locator: Locator, xRatio = 0.5, yRatio = 0.5): Promise<PagePoint> {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`locator ${locator.toString()} is not visible`);
+  return { x: box.x + box.width * xRatio, y: box.y + box.height * yRatio };
 }
 
 /** Real multi-touch input. `press` returns a finger that moves and lifts independently. */
-export async function createTouchscreen(page) {
+export async function createTouchscreen(page: Page) {
   const session = await getDevToolsSession(page);
-  const pointsById = new Map();
+  const activePoints = new Set<PagePoint>();
   let nextId = 0;
 
-  function dispatchTouchEvent(type, touchPoints = [...pointsById.values()]) {
+  function dispatchTouchEvent(type: TouchEventType, touchPoints = [...activePoints]) {
     return session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 
-  async function press(startPoint) {
-    const id = nextId++;
-    pointsById.set(id, { id, ...startPoint });
+  async function press(startPoint: PagePoint) {
+    const point = { id: nextId++, ...startPoint };
+    activePoints.add(point);
     await dispatchTouchEvent('touchStart');
     return {
-      async moveTo(target, stepCount = 1) {
-        const origin = pointsById.get(id);
+      async moveTo(target: PagePoint, stepCount = 1) {
+        const origin = { ...point };
         for (let step = 1; step <= stepCount; step++) {
-          const ratio = step / stepCount;
-          pointsById.set(id, {
-            id,
-            x: origin.x + (target.x - origin.x) * ratio,
-            y: origin.y + (target.y - origin.y) * ratio,
-          });
+          point.x = origin.x + ((target.x - origin.x) * step) / stepCount;
+          point.y = origin.y + ((target.y - origin.y) * step) / stepCount;
           await dispatchTouchEvent('touchMove');
         }
       },
       async release() {
-        const point = pointsById.get(id);
-        pointsById.delete(id);
+        activePoints.delete(point);
         await dispatchTouchEvent('touchEnd', [point]);
       },
     };
   }
 
-  async function drag(startPoint, endPoint, stepCount = 8) {
+  async function drag(startPoint: PagePoint, endPoint: PagePoint, stepCount = 8) {
     const finger = await press(startPoint);
     await finger.moveTo(endPoint, stepCount);
     await finger.release();
   }
 
   async function cancelAll() {
-    pointsById.clear();
+    activePoints.clear();
     await dispatchTouchEvent('touchCancel');
   }
 
