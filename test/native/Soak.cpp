@@ -1,9 +1,10 @@
 // Renders hours of audio, so it runs only on request: `npm run test:native -- soak`.
 #include <gtest/gtest.h>
-#include <sys/resource.h>
+#include <unistd.h>
 
 #include <algorithm>
 #include <cmath>
+#include <fstream>
 #include <iostream>
 #include <vector>
 
@@ -18,11 +19,12 @@ constexpr int kHourSeconds = 3600;
 constexpr int kBuffersPerSecond = 375;
 constexpr std::size_t kBufferFrameCount = 128;
 
-/// In kilobytes on Linux and in bytes on macOS.
-long getPeakResidentSize() {
-  rusage usage{};
-  getrusage(RUSAGE_SELF, &usage);
-  return usage.ru_maxrss;
+/// Linux only. `getrusage` would report the parent process's peak, which hides small growth.
+long getResidentKilobytes() {
+  long totalPageCount = 0;
+  long residentPageCount = 0;
+  EXPECT_TRUE(std::ifstream("/proc/self/statm") >> totalPageCount >> residentPageCount);
+  return residentPageCount * sysconf(_SC_PAGESIZE) / 1024;
 }
 
 /// The interpolated frame positions at which `samples` rises through 0.
@@ -90,9 +92,9 @@ class Soak : public InstrumentFixture {
 
 TEST_F(Soak, AnHourOfDensePlayingLeavesMemoryAndTuningUnchanged) {
   playDensely(60);
-  const long initialResidentSize = getPeakResidentSize();
+  const long initialKilobytes = getResidentKilobytes();
   playDensely(kHourSeconds);
-  const long residentSizeGrowth = getPeakResidentSize() - initialResidentSize;
+  const long growthKilobytes = getResidentKilobytes() - initialKilobytes;
 
   instrument.loadPatch({}, ChangeOrigin::kInterface);
   instrument.sendMidiMessage({0xB0, kResetControllersController, 0});
@@ -101,9 +103,9 @@ TEST_F(Soak, AnHourOfDensePlayingLeavesMemoryAndTuningUnchanged) {
   renderSeconds(1);
   const double errorCents = measureCentsFrom440Hz();
 
-  std::cout << "Peak resident size: " << initialResidentSize << " + " << residentSizeGrowth
+  std::cout << "Resident kilobytes: " << initialKilobytes << " + " << growthKilobytes
             << "\nPitch error after dense playing: " << errorCents << " cents\n";
-  EXPECT_LE(residentSizeGrowth, initialResidentSize / 100);
+  EXPECT_LE(growthKilobytes, 64);
   EXPECT_NEAR(errorCents, 0.0, 0.001);
 }
 

@@ -62,8 +62,17 @@ class Stress : public testing::TestWithParam<int> {
     return voiceCount;
   }
 
+  /// Active notes are reported only when they change, so this adds one.
+  bool hasStuckKey() {
+    instrument_.pollNotifications();
+    instrument_.noteOn(0, 1);
+    renderBuffer(1);
+    return instrument_.pollNotifications().activeNotes != std::vector{0};
+  }
+
   void expectRealTimeGuarantees() {
     EXPECT_EQ(countStuckVoices(), 0);
+    EXPECT_FALSE(hasStuckKey());
     EXPECT_EQ(invalidBufferCount_, 0);
     EXPECT_EQ(allocationCount_, 0);
   }
