@@ -18,6 +18,6 @@
     <route id="141de5f5-96a2-4357-8dfa-b1631c0273d7" source="velocity" destination="osc2Level" amount="0.41"/>
     <route id="513dc080-fdd3-4557-a84f-0745c17ae741" source="keyTrack" destination="osc2Level" amount="-0.39"/>
     <route id="02e856c7-3637-4a21-9cd3-be22d6f3a874" source="lfo1" destination="osc1Level" amount="0.25"/>
-    <route id="854b0d06-bea8-4c68-98ad-7b6e9c2180e3" source="modWheel" destination="lfo1Rate" amount="0.2"/>
+    <route id="854b0d06-bea8-4c68-98ad-7b6e9c2180e3" source="modWheel" destination="lfo1Rate" amount="0.15"/>
   </patch>
 </preset>

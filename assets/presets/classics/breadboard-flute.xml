@@ -16,7 +16,7 @@
     <delay enabled="true" sync="false" timeMs="260" division="1/8" feedback="0.2" crossFeedback="0.1" lpHz="3500" hpHz="400" mix="0.1"/>
     <delay enabled="true" sync="false" timeMs="390" division="1/8" feedback="0.2" crossFeedback="0.1" lpHz="3500" hpHz="400" mix="0.1"/>
     <route id="f7937cf4-eb8a-4f12-af34-2433b888b4c2" source="velocity" destination="osc2Level" amount="0.35"/>
-    <route id="0d8b525c-ef05-4daf-bc6c-27a5b2ef16bf" source="lfo1" destination="osc1Level" amount="0.11"/>
+    <route id="0d8b525c-ef05-4daf-bc6c-27a5b2ef16bf" source="lfo1" destination="osc1Level" amount="0.16"/>
     <route id="e63e0254-4dcb-4125-bffe-9847d471c0d4" source="lfo1" destination="osc1Pitch" amount="0.005"/>
     <route id="e41837e7-f7f7-4cbc-9edd-5e25cef42c6c" source="modWheel" destination="lfo1Rate" amount="0.7"/>
     <route id="c48d6e3f-9cf5-434d-91c2-d267bb977129" source="aftertouch" destination="osc1Level" amount="0.2"/>

@@ -1,7 +1,7 @@
 <preset version="1" id="d1949e35-82d5-49bc-979c-df164f6cc89d" program="124">
   <name>Cave Drips</name>
   <category>Effects</category>
-  <patch voiceMode="poly" glideMs="0" velocitySens="0.55" masterLevel="1">
+  <patch voiceMode="poly" glideMs="0" velocitySens="0.55" masterLevel="0.96">
     <osc enabled="true" partialCount="16" resolution="modern" level="0" coarse="24" fine="0">
       <partials>1 0.02</partials>
       <env attackMs="1" decayMs="10" sustain="1" releaseMs="600"/>

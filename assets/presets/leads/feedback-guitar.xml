@@ -20,7 +20,8 @@
     <route id="73c09992-af83-4416-9f3e-0d7c3d534f38" source="env2" destination="lfo1Rate" amount="0.11"/>
     <route id="0b02343c-144a-4380-9679-2454b2452310" source="keyTrack" destination="osc1Level" amount="-0.2"/>
     <route id="9d848945-29b2-485a-8116-28fd4453bdb8" source="keyTrack" destination="osc2Level" amount="-0.15"/>
-    <route id="f9aa6b5b-7409-4640-9e7c-0fe33548b354" source="modWheel" destination="osc2Level" amount="0.28"/>
-    <route id="f180fb88-42e7-47e7-bbda-68e63f65f8db" source="aftertouch" destination="osc2Level" amount="0.15"/>
+    <route id="f9aa6b5b-7409-4640-9e7c-0fe33548b354" source="modWheel" destination="osc2Level" amount="0.23"/>
+    <route id="f180fb88-42e7-47e7-bbda-68e63f65f8db" source="modWheel" destination="osc1Level" amount="-0.36"/>
+    <route id="a334ee01-7f3c-4a11-a492-a654d402b749" source="aftertouch" destination="osc2Level" amount="0.15"/>
   </patch>
 </preset>
