@@ -43,6 +43,8 @@ class Stress : public testing::TestWithParam<int> {
     }
     allocationCount_ = allocations.getCount();
 
+    // Rendering pauses, so that under heavy input the final releases meet a full queue.
+    for (int roundIndex = 0; roundIndex < 4; ++roundIndex) threads.startRound();
     hostPlayer.releaseAll();
     threads.joinThreads();
   }
