@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -39,8 +39,7 @@ export function BipolarSlider({
   ...viewProps
 }: BipolarSliderProps) {
   const colors = useColors();
-  const [width, setWidth] = useState(0);
-  const halfTravel = Math.max(1, (width - THUMB_SIZE) / 2);
+  const halfTravel = useSharedValue(0);
   const reportDrag = useStableCallback(onDrag);
   const reportDragEnd = useStableCallback(onDragEnd);
   const storedPosition = useDerivedValue(() => position);
@@ -57,7 +56,7 @@ export function BipolarSlider({
           const previous = drag.get();
           if (!previous || x === previous.x) return;
           const nextPosition = clampNumber(
-            previous.position + (x - previous.x) / halfTravel,
+            previous.position + (x - previous.x) / halfTravel.get(),
             -1,
             1,
           );
@@ -74,14 +73,14 @@ export function BipolarSlider({
   const thumbPosition = useDerivedValue(() => drag.get()?.position ?? storedPosition.get());
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: thumbPosition.get() * halfTravel },
+      { translateX: thumbPosition.get() * halfTravel.get() },
       { scale: drag.get() ? DRAGGED_THUMB_SCALE : 1 },
     ],
   }));
   const fillStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: (thumbPosition.get() * halfTravel) / 2 },
-      { scaleX: Math.abs(thumbPosition.get()) },
+      { translateX: (thumbPosition.get() * halfTravel.get()) / 2 },
+      { scaleX: Math.abs(thumbPosition.get()) / 2 },
     ],
   }));
 
@@ -89,17 +88,13 @@ export function BipolarSlider({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         {...viewProps}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => halfTravel.set((nativeEvent.layout.width - THUMB_SIZE) / 2)}
         style={[styles.slider, style]}
       >
         <View style={[styles.track, { backgroundColor: colors.track }]} />
         <View style={[styles.centerTick, { backgroundColor: colors.separator }]} />
         <Animated.View
-          style={[
-            styles.fill,
-            { width: halfTravel, backgroundColor: colors.tints[tintName].solid },
-            fillStyle,
-          ]}
+          style={[styles.fill, { backgroundColor: colors.tints[tintName].solid }, fillStyle]}
         />
         <Animated.View
           style={[
@@ -117,7 +112,7 @@ const styles = StyleSheet.create({
   slider: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   track: { alignSelf: 'stretch', height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
   centerTick: { position: 'absolute', width: 2, height: 14, borderRadius: 1 },
-  fill: { position: 'absolute', height: TRACK_HEIGHT },
+  fill: { position: 'absolute', left: THUMB_SIZE / 2, right: THUMB_SIZE / 2, height: TRACK_HEIGHT },
   thumb: {
     position: 'absolute',
     width: THUMB_SIZE,

@@ -1,12 +1,16 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useColors } from '@/src/theme/colors';
+import { useColors, type TintName } from '@/src/theme/colors';
 import { MIN_TOUCH_SIZE, RADII } from '@/src/theme/metrics';
 import type { SymbolName } from '@/src/theme/symbols';
 
 import { IconButton } from './IconButton';
 import { TapArea } from './TapArea';
+import { useStableCallback } from './useStableCallback';
+
+// The readout changes on every frame of a drag, and the buttons do not.
+const MemoizedIconButton = memo(IconButton);
 
 interface StepButton {
   accessibilityLabel: string;
@@ -20,6 +24,8 @@ interface ValueStepperProps {
   onStep: (direction: 1 | -1) => void;
   /** Makes the readout a button that opens numeric entry. */
   entryButton?: { accessibilityLabel: string; onTap: () => void };
+  /** Draws the buttons in this tint, with no background behind them. */
+  tintName?: TintName;
   style?: StyleProp<ViewStyle>;
   /** The readout. */
   children: ReactNode;
@@ -31,13 +37,18 @@ export function ValueStepper({
   incrementButton,
   onStep,
   entryButton,
+  tintName,
   style,
   children,
 }: ValueStepperProps) {
   const colors = useColors();
+  const iconColor = tintName ? colors.tints[tintName].text : colors.text;
+  const decrementValue = useStableCallback(() => onStep(-1));
+  const incrementValue = useStableCallback(() => onStep(1));
+
   return (
-    <View style={[styles.stepper, { backgroundColor: colors.control }, style]}>
-      <IconButton {...decrementButton} color={colors.text} onTap={() => onStep(-1)} />
+    <View style={[styles.stepper, !tintName && { backgroundColor: colors.control }, style]}>
+      <MemoizedIconButton {...decrementButton} color={iconColor} onTap={decrementValue} />
       {entryButton ? (
         <TapArea {...entryButton} accessibilityHint="Opens numeric entry" style={styles.readout}>
           {children}
@@ -47,7 +58,7 @@ export function ValueStepper({
           {children}
         </View>
       )}
-      <IconButton {...incrementButton} color={colors.text} onTap={() => onStep(1)} />
+      <MemoizedIconButton {...incrementButton} color={iconColor} onTap={incrementValue} />
     </View>
   );
 }

@@ -48,12 +48,25 @@ export function PianoKey({ shape, note, litNotes, onAccessibilityTap }: PianoKey
       ]}
     >
       <View style={[layerStyle, isBlack && styles.shadow, { backgroundColor: edgeColor }]} />
-      <View style={[layerStyle, styles.face, { backgroundColor: faceColor }]}>
+      <View
+        style={[
+          layerStyle,
+          styles.face,
+          !isBlack && styles.whiteFace,
+          { backgroundColor: faceColor },
+        ]}
+      >
         {renderLabel(colors.keyLabel)}
       </View>
       <Animated.View
         testID={`key-highlight-${note}`}
-        style={[layerStyle, { backgroundColor: colors.tints.accent.solid }, highlightStyle]}
+        style={[
+          layerStyle,
+          { backgroundColor: colors.tints.accent.solid },
+          // The border separates a lit black key from lit white keys beside it.
+          isBlack && { borderWidth: 1.5, borderTopWidth: 0, borderColor: faceColor },
+          highlightStyle,
+        ]}
       >
         {renderLabel(colors.textOnAccent)}
       </Animated.View>
@@ -73,13 +86,14 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.tight,
   },
   whiteLayer: {
-    left: 1,
-    right: 1,
+    left: 0.5,
+    right: 0.5,
     borderRadius: RADII.segment,
     borderTopLeftRadius: 3,
     borderTopRightRadius: 3,
   },
   blackLayer: { left: 0, right: 0, borderBottomLeftRadius: 5, borderBottomRightRadius: 5 },
   face: { bottom: EDGE_HEIGHT },
+  whiteFace: { left: 1.25, right: 1.25 },
   shadow: { boxShadow: SHADOWS.control },
 });

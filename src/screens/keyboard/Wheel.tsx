@@ -1,7 +1,11 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { getAdjustableProps } from '@/src/components/adjustableProps';
 import { AppText } from '@/src/components/AppText';
@@ -25,16 +29,15 @@ export function Wheel({ spec }: { spec: WheelSpec }) {
   const { engine } = useServices();
   const value = useKeyboardStore((state) => state[spec.stateKey]);
   const trackMidiMessage = useKeyboardStore((state) => state.trackMidiMessage);
-  const [height, setHeight] = useState(0);
-  const travel = Math.max(1, height - TRACK_TOP - TRACK_BOTTOM);
 
+  const travel = useSharedValue(0);
   const storedValue = useDerivedValue(() => value);
   const { gesture, dragValue } = useWheelGesture(spec, storedValue, travel);
   const displayedValue = useDerivedValue(
     () => dragValue.get() ?? withTiming(storedValue.get(), { duration: SETTLE_DURATION_MS }),
   );
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (-travel * displayedValue.get()) / maxValue }],
+    transform: [{ translateY: (-travel.get() * displayedValue.get()) / maxValue }],
   }));
 
   function stepValue(direction: 1 | -1) {
@@ -53,7 +56,9 @@ export function Wheel({ spec }: { spec: WheelSpec }) {
           valueText: spec.formatValue(value),
           onStep: stepValue,
         })}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) =>
+          travel.set(nativeEvent.layout.height - TRACK_TOP - TRACK_BOTTOM)
+        }
         style={[styles.wheel, { backgroundColor: colors.card }]}
       >
         <View style={[styles.track, { backgroundColor: colors.track }]} />

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue, type DerivedValue } from 'react-native-reanimated';
+import { useSharedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { clampNumber } from '@/src/patch/parameter';
@@ -16,7 +16,7 @@ import type { WheelSpec } from './wheelSpecs';
 export function useWheelGesture(
   { maxValue, restValue, createMessage }: WheelSpec,
   storedValue: DerivedValue<number>,
-  travel: number,
+  travel: SharedValue<number>,
 ) {
   const { workletInput } = useServices();
   const trackMidiMessage = useKeyboardStore((state) => state.trackMidiMessage);
@@ -47,7 +47,7 @@ export function useWheelGesture(
       })
       .onUpdate(({ y }) => {
         const start = dragStart.get();
-        const value = start.value + ((start.y - y) / travel) * maxValue;
+        const value = start.value + ((start.y - y) / travel.get()) * maxValue;
         sendValue(Math.round(clampNumber(value, 0, maxValue)));
       })
       .onFinalize(endDrag);

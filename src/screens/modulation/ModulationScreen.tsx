@@ -18,5 +18,10 @@ export function ModulationScreen({ onClose }: { onClose: () => void }) {
 const styles = StyleSheet.create({
   // `minHeight` holds four routes, so the add button stays in place while the first ones are added.
   regularCard: { maxWidth: 820, minHeight: 346, padding: SPACING.inset, paddingBottom: 6 },
-  compactCard: { flex: 1, paddingHorizontal: SPACING.margin, paddingVertical: SPACING.gap },
+  compactCard: {
+    flex: 1,
+    boxShadow: 'none',
+    paddingHorizontal: SPACING.margin,
+    paddingVertical: SPACING.gap,
+  },
 });

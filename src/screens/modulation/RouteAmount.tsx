@@ -92,6 +92,7 @@ export function RouteAmount({ slot }: { slot: RouteSlotParameters }) {
           accessibilityLabel: `${name}: ${amountText}`,
           onTap: () => setIsEntryOpen(true),
         }}
+        tintName="modulation"
         style={styles.stepper}
       >
         <AppText variant="sectionTitle" isNumeric isScalable>
@@ -109,7 +110,7 @@ export function RouteAmount({ slot }: { slot: RouteSlotParameters }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.tight },
-  slider: { flex: 1 },
-  stepper: { minWidth: 170, backgroundColor: 'transparent' },
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  slider: { flex: 1, marginHorizontal: SPACING.tight },
+  stepper: { minWidth: 170 },
 });

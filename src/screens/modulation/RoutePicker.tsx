@@ -21,6 +21,14 @@ interface RoutePickerProps {
   warning?: string;
 }
 
+/** Numbered options come first, so that each pair, such as LFO 1 and LFO 2, shares a row. */
+function listOptions({ optionLabels }: ChoiceParameter) {
+  const getRank = (label: string) => (/\d/.test(label) ? 0 : 1);
+  return [...optionLabels.entries()].sort(
+    ([, first], [, second]) => getRank(first) - getRank(second),
+  );
+}
+
 /** Shows the source or the destination of a route, and opens the list of choices. */
 export function RoutePicker({ parameter, isTinted = false, warning }: RoutePickerProps) {
   const colors = useColors();
@@ -69,7 +77,7 @@ export function RoutePicker({ parameter, isTinted = false, warning }: RoutePicke
       {isOpen && (
         <Dialog title={name} onDismiss={closeDialog}>
           <View style={styles.options}>
-            {parameter.optionLabels.map((label, index) => (
+            {listOptions(parameter).map(([index, label]) => (
               <Pill
                 key={label}
                 label={label}

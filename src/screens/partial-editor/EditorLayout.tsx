@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/components/AppText';
 import type { Size } from '@/src/layout/layout';
 import { SPACING } from '@/src/theme/metrics';
 
@@ -14,7 +13,8 @@ import { WaveformGraph } from './WaveformGraph';
 
 const MIN_REGULAR_WIDTH = 700;
 const MIN_TALL_HEIGHT = 380;
-const MIN_WIDTH_FOR_TITLE = 345;
+/** A narrower card, such as one in Slide Over, drops its title and wraps its buttons. */
+const MIN_PHONE_WIDTH = 345;
 const MIN_WIDTH_FOR_VOICING = 610;
 
 interface EditorLayoutProps {
@@ -29,23 +29,21 @@ export function EditorLayout(props: EditorLayoutProps) {
   return width < MIN_REGULAR_WIDTH ? <NarrowLayout {...props} /> : <RegularLayout {...props} />;
 }
 
-function RegularLayout({ onDone }: EditorLayoutProps) {
+function RegularLayout({ size, onDone }: EditorLayoutProps) {
+  const isPortrait = size.height > size.width;
   return (
     <View style={styles.regularCard}>
       <EditorHeader hasTitle onDone={onDone}>
         <VoicingSegments />
       </EditorHeader>
-      <View style={styles.regularBody}>
+      <View style={[styles.regularBody, !isPortrait && styles.landscapeBody]}>
         <PartialCanvas />
-        <View style={styles.regularSidebar}>
-          <AppText variant="caption" isSecondary aria-hidden>
-            WAVEFORM
-          </AppText>
+        <View style={isPortrait ? styles.bottomBar : styles.sidebar}>
           <WaveformGraph />
-          <SelectionStepper />
-          <LevelStepper isLarge />
-          <View style={styles.caption}>
+          <View style={styles.inspector}>
+            <SelectionStepper />
             <IntervalCaption />
+            <LevelStepper isLarge />
           </View>
         </View>
       </View>
@@ -55,9 +53,10 @@ function RegularLayout({ onDone }: EditorLayoutProps) {
 }
 
 function NarrowLayout({ size, onDone }: EditorLayoutProps) {
+  const hasPhoneWidth = size.width >= MIN_PHONE_WIDTH;
   return (
     <View style={styles.narrowCard}>
-      <EditorHeader hasTitle={size.width >= MIN_WIDTH_FOR_TITLE} onDone={onDone} />
+      <EditorHeader hasTitle={hasPhoneWidth} onDone={onDone} />
       <View style={styles.row}>
         <View style={styles.column}>
           <VoicingSegments />
@@ -71,7 +70,7 @@ function NarrowLayout({ size, onDone }: EditorLayoutProps) {
           <LevelStepper style={styles.fill} />
         </View>
       </View>
-      <SpectrumButtonGrid prefersIcons />
+      <SpectrumButtonGrid prefersIcons={hasPhoneWidth} />
     </View>
   );
 }
@@ -101,15 +100,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.gap },
   column: { gap: SPACING.gap },
   regularCard: { flex: 1, paddingHorizontal: SPACING.inset, paddingVertical: 14 },
-  regularBody: {
-    flex: 1,
-    flexDirection: 'row',
-    gap: SPACING.margin,
-    marginTop: SPACING.margin,
-    marginBottom: SPACING.tight,
-  },
-  regularSidebar: { width: 230, gap: SPACING.gap },
-  caption: { height: AXIS_HEIGHT - SPACING.gap },
+  regularBody: { flex: 1, marginTop: SPACING.margin, marginBottom: SPACING.tight },
+  landscapeBody: { flexDirection: 'row', gap: SPACING.margin },
+  sidebar: { gap: SPACING.margin, paddingBottom: AXIS_HEIGHT },
+  bottomBar: { flexDirection: 'row', gap: SPACING.margin, paddingVertical: SPACING.gap },
+  inspector: { width: 230, gap: SPACING.gap },
   narrowCard: { flex: 1, gap: SPACING.gap, padding: SPACING.margin },
   shortCard: { flex: 1, gap: 6, paddingHorizontal: SPACING.margin, paddingTop: SPACING.gap },
   shortSidebar: { width: 144, gap: SPACING.tight, paddingBottom: SPACING.gap },

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -13,67 +13,87 @@ import { useStrokeGesture } from './useStrokeGesture';
 
 export const AXIS_HEIGHT = 26;
 
-const LABEL_WIDTH = 20;
+const LABEL_WIDTH = 19;
 
 /** The partial numbers. Touching them selects a partial without changing its level. */
 export function PartialAxis() {
   return (
     <MeasuredView testID="partial-axis" aria-hidden style={styles.axis}>
-      {({ width }) => <AxisLabels width={width} />}
+      {({ width }) => <SelectionSurface width={width} />}
     </MeasuredView>
   );
 }
 
-/** The selected number, and as many evenly spaced others as fit without touching it. */
-function getVisibleNumbers(partialCount: number, selectedNumber: number, columnWidth: number) {
-  const minDistance = LABEL_WIDTH / columnWidth;
-  const interval = minDistance <= 1 ? 1 : 2 ** Math.ceil(Math.log2(minDistance + 1));
-  return Array.from({ length: partialCount }, (_, index) => index + 1).filter((number) => {
-    const isOnGrid = number === 1 || number % interval === 0;
-    return (
-      number === selectedNumber || (isOnGrid && Math.abs(number - selectedNumber) >= minDistance)
-    );
-  });
-}
-
-function AxisLabels({ width }: { width: number }) {
+function SelectionSurface({ width }: { width: number }) {
   const { system } = useServices();
-  const { partialCount, tintName, selectPartial } = useEditedOscillator();
-  const tint = useColors().tints[tintName];
-  const selectedIndex = useSelectedPartialIndex();
-  const columnWidth = getColumnWidth(width, partialCount);
+  const { partialCount, selectPartial } = useEditedOscillator();
+  const previousIndex = useRef<number | null>(null);
 
   const gesture = useStrokeGesture((x) => {
     const index = getPartialIndexAt(x, width, partialCount);
-    if (index !== selectedIndex) system.playHaptic('selection');
+    if (index !== previousIndex.current) system.playHaptic('selection');
+    previousIndex.current = index;
     selectPartial(index);
   });
 
   return (
     <GestureDetector gesture={gesture}>
       <View style={styles.surface}>
-        {getVisibleNumbers(partialCount, selectedIndex + 1, columnWidth).map((number) => (
-          <AxisLabel
-            key={number}
-            number={number}
-            columnWidth={columnWidth}
-            selectionColor={number === selectedIndex + 1 ? tint.text : undefined}
-          />
-        ))}
+        <AxisLabels columnWidth={getColumnWidth(width, partialCount)} />
       </View>
     </GestureDetector>
   );
 }
 
+/** Evenly spaced partial numbers that are at least `minDistance` partials apart. */
+function getGridNumbers(partialCount: number, minDistance: number): number[] {
+  const interval = minDistance <= 1 ? 1 : 2 ** Math.ceil(Math.log2(minDistance + 1));
+  return Array.from({ length: partialCount }, (_, index) => index + 1).filter(
+    (partialNumber) => partialNumber === 1 || partialNumber % interval === 0,
+  );
+}
+
+function AxisLabels({ columnWidth }: { columnWidth: number }) {
+  const { partialCount, tintName } = useEditedOscillator();
+  const tint = useColors().tints[tintName];
+  const selectedNumber = useSelectedPartialIndex() + 1;
+  const minDistance = LABEL_WIDTH / columnWidth;
+
+  return (
+    <>
+      {getGridNumbers(partialCount, minDistance).map((partialNumber) => (
+        <AxisLabel
+          key={partialNumber}
+          partialNumber={partialNumber}
+          columnWidth={columnWidth}
+          isBlank={Math.abs(partialNumber - selectedNumber) < minDistance}
+        />
+      ))}
+      <AxisLabel
+        partialNumber={selectedNumber}
+        columnWidth={columnWidth}
+        selectionColor={tint.text}
+      />
+    </>
+  );
+}
+
 interface AxisLabelProps {
-  number: number;
+  partialNumber: number;
   columnWidth: number;
+  /** Makes room for the selected number. The label stays mounted, so a stroke creates no views. */
+  isBlank?: boolean;
   /** Defined for the selected partial. */
   selectionColor?: string;
 }
 
-const AxisLabel = memo(function AxisLabel({ number, columnWidth, selectionColor }: AxisLabelProps) {
-  const left = PLOT_INSET + (number - 0.5) * columnWidth - LABEL_WIDTH / 2;
+const AxisLabel = memo(function AxisLabel({
+  partialNumber,
+  columnWidth,
+  isBlank,
+  selectionColor,
+}: AxisLabelProps) {
+  const left = PLOT_INSET + (partialNumber - 0.5) * columnWidth - LABEL_WIDTH / 2;
   return (
     <AppText
       variant="caption"
@@ -83,7 +103,7 @@ const AxisLabel = memo(function AxisLabel({ number, columnWidth, selectionColor 
       isCentered
       style={[styles.label, { left }]}
     >
-      {number}
+      {isBlank ? '' : partialNumber}
     </AppText>
   );
 });

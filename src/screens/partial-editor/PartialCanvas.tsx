@@ -18,6 +18,9 @@ import { describePartialInterval } from './partialText';
 import { getColumnWidth, PLOT_INSET } from './plotGeometry';
 import { useDrawingGesture } from './useDrawingGesture';
 
+/** A narrower outline would look like a bar at full level. */
+const MIN_OUTLINE_WIDTH = 8;
+
 /** The bars, on which levels are drawn, above their numbers. Fills its parent. */
 export function PartialCanvas() {
   return (
@@ -72,8 +75,9 @@ function LevelGraph() {
 function SelectionOutline({ canvasWidth }: { canvasWidth: number }) {
   const { partialCount, tintName } = useEditedOscillator();
   const borderColor = applyAlpha(useColors().tints[tintName].solid, OPACITIES.pressed);
-  const width = getColumnWidth(canvasWidth, partialCount);
-  const translateX = useSelectedPartialIndex() * width;
+  const columnWidth = getColumnWidth(canvasWidth, partialCount);
+  const width = Math.max(columnWidth, MIN_OUTLINE_WIDTH);
+  const translateX = (useSelectedPartialIndex() + 0.5) * columnWidth - width / 2;
   return <View style={[styles.outline, { width, borderColor, transform: [{ translateX }] }]} />;
 }
 

@@ -16,7 +16,7 @@ export function PartialEditorScreen({ initialOscillatorIndex, onClose }: Partial
   return (
     <EditedOscillatorProvider initialOscillatorIndex={initialOscillatorIndex}>
       <OverlayCard onClose={onClose} style={styles.card}>
-        <MeasuredView testID="partial-editor" style={styles.content}>
+        <MeasuredView testID="partial-editor" style={styles.fill}>
           {(size) => <EditorLayout size={size} onDone={onClose} />}
         </MeasuredView>
       </OverlayCard>
@@ -25,6 +25,7 @@ export function PartialEditorScreen({ initialOscillatorIndex, onClose }: Partial
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, maxHeight: 720 },
-  content: { flex: 1 },
+  // The card fills the panel area, so its shadow would fall only on the keyboard.
+  card: { flex: 1, boxShadow: 'none' },
+  fill: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/src/components/Dialog';
+import { DoneButton } from '@/src/components/DoneButton';
 import { Pill } from '@/src/components/Pill';
 import { SPACING } from '@/src/theme/metrics';
 
@@ -23,8 +24,15 @@ export function ToolsButton({ hasVoicing }: { hasVoicing: boolean }) {
           {/* The dialog's portal mounts its content outside the editor's providers. */}
           <OscillatorContext value={oscillator}>
             <View style={styles.controls}>
-              {hasVoicing && <VoicingSegments />}
+              {hasVoicing && (
+                <View style={styles.voicing}>
+                  <VoicingSegments />
+                </View>
+              )}
               <SpectrumButtonGrid onApply={closeDialog} />
+              <View style={styles.footer}>
+                <DoneButton onTap={closeDialog} />
+              </View>
             </View>
           </OscillatorContext>
         </Dialog>
@@ -33,4 +41,13 @@ export function ToolsButton({ hasVoicing }: { hasVoicing: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ controls: { gap: SPACING.gap } });
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center' },
+  controls: { gap: SPACING.gap },
+  voicing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.gap,
+  },
+});

@@ -2,30 +2,20 @@ import { formatNumber } from '@/src/patch/formatValue';
 import { getLofiStep, MAX_LOFI_STEP } from '@/src/patch/formulas';
 import type { Resolution } from '@/src/patch/patch';
 
-const OCTAVE_NAMES = [
-  '',
-  'one octave',
-  'two octaves',
-  'three octaves',
-  'four octaves',
-  'five octaves',
-  'six octaves',
-];
-
 /** Indexed by semitones. */
 const INTERVAL_NAMES = [
   '',
   'a semitone',
   'a whole tone',
-  'a minor third',
-  'a major third',
-  'a fourth',
+  'a minor 3rd',
+  'a major 3rd',
+  'a 4th',
   'a tritone',
-  'a fifth',
-  'a minor sixth',
-  'a major sixth',
-  'a minor seventh',
-  'a major seventh',
+  'a 5th',
+  'a minor 6th',
+  'a major 6th',
+  'a minor 7th',
+  'a major 7th',
 ];
 
 /** A partial further than this from an equal-tempered interval is described as approximate. */
@@ -36,14 +26,11 @@ export function describePartialInterval(index: number): string {
   if (index === 0) return 'The note itself';
   const exactSemitones = 12 * Math.log2(index + 1);
   const semitones = Math.round(exactSemitones);
-  const interval = [OCTAVE_NAMES[Math.floor(semitones / 12)], INTERVAL_NAMES[semitones % 12]]
-    .filter(Boolean)
-    .join(' and ');
+  const octaveCount = Math.floor(semitones / 12);
+  const octavesText = octaveCount === 1 ? '1 octave' : `${octaveCount} octaves`;
+  const intervalText = [octavesText, INTERVAL_NAMES[semitones % 12]].filter(Boolean).join(' and ');
   const isExact = Math.abs(exactSemitones - semitones) <= MAX_EXACT_DEVIATION_SEMITONES;
-  const subject = isExact
-    ? interval.charAt(0).toUpperCase() + interval.slice(1)
-    : `About ${interval}`;
-  return `${subject} above the note`;
+  return isExact ? `${intervalText} up` : `About ${intervalText} up`;
 }
 
 export function formatPartialLevel(level: number, resolution: Resolution): string {
