@@ -21,5 +21,5 @@ export default defineConfig({
   },
   webServer: previewUrl
     ? undefined
-    : { command: `npx sirv dev/dist --single --quiet --port ${PORT}`, port: PORT },
+    : { command: `npx sirv dev/dist --single --quiet --port ${PORT}`, port: PORT, cwd: __dirname },
 });

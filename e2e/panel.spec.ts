@@ -3,11 +3,11 @@ import { expect, test } from '@playwright/test';
 import { measureStrongestFrequencyHz } from '@/test/audio/support/spectrum';
 
 import { captureOutput, measureOutputNotes } from './support/audio';
+import { getKeyPoint } from './support/keys';
 import { loadInitPatch, openPreview } from './support/preview';
 import { createTouchscreen, getPoint } from './support/touch';
 
 const getKnob = (page, name) => page.getByRole('slider', { name, exact: true });
-const getKeyPoint = (page, name) => getPoint(page.getByLabel(name, { exact: true }), 0.5, 0.9);
 
 async function measureOutputPitchHz(page) {
   return measureStrongestFrequencyHz(await captureOutput(page));

@@ -71,6 +71,6 @@ export function Knob({
 
 const styles = StyleSheet.create({
   // The fixed basis keeps a row of knobs still while a value's text changes width.
-  knob: { flexGrow: 1, width: 54, alignItems: 'center' },
+  knob: { flexGrow: 1, flexShrink: 1, width: 54, alignItems: 'center' },
   dimmed: { opacity: OPACITIES.disabled },
 });

@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 
-import { useColors } from './colors';
+import { useSystemColors } from './colors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -22,7 +22,7 @@ function getLuminance(hexColor, baseColor) {
 
 test.each(['light', 'dark'])('%s text colors have a contrast of at least 4.5', (colorScheme) => {
   useColorScheme.mockReturnValue(colorScheme);
-  const colors = renderHook(useColors).result.current;
+  const colors = renderHook(useSystemColors).result.current;
   const colorPairs = [
     [colors.secondaryText, colors.card],
     [colors.secondaryText, colors.background],

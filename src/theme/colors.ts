@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 
 export type TintName =
@@ -45,6 +46,7 @@ const LIGHT_COLORS = {
   control: '#E9E9EE',
   selectedSegment: '#FFFFFF',
   track: '#DEDEE3',
+  sliderThumb: '#FFFFFF',
   knobFace: '#F7F7FA',
   knobBorder: '#D8D8DD',
   separator: '#C6C6C8',
@@ -85,6 +87,7 @@ const DARK_COLORS: Colors = {
   control: '#2C2C2E',
   selectedSegment: '#636366',
   track: '#3A3A3C',
+  sliderThumb: '#FFFFFF',
   knobFace: '#303033',
   knobBorder: '#3C3C40',
   separator: '#38383A',
@@ -116,7 +119,13 @@ const DARK_COLORS: Colors = {
 
 export const OSCILLATOR_TINT_NAMES = ['osc1', 'osc2'] as const;
 
-/** The palette for the system's current appearance. */
-export function useColors(): Colors {
+/** The palette for the system's current appearance. A root passes it to `ColorsContext`. */
+export function useSystemColors(): Colors {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
+
+export const ColorsContext = createContext(LIGHT_COLORS);
+
+export function useColors(): Colors {
+  return use(ColorsContext);
 }

@@ -5,6 +5,7 @@ import type { Services } from '@/src/services/Services';
 import { ServicesContext } from '@/src/services/ServicesContext';
 import { connectStores, createStores } from '@/src/state/stores';
 import { StoresContext } from '@/src/state/StoresContext';
+import { ColorsContext, useSystemColors } from '@/src/theme/colors';
 
 /** Creates the stores of one instrument and provides them, with `services`, to its screens. */
 export function InstrumentProviders({
@@ -14,13 +15,16 @@ export function InstrumentProviders({
   services: Services;
   children: ReactNode;
 }) {
+  const colors = useSystemColors();
   const [stores] = useState(() => createStores(services));
   useEffect(() => connectStores(stores, services), [stores, services]);
 
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>
-        <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        <ColorsContext value={colors}>
+          <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        </ColorsContext>
       </StoresContext>
     </ServicesContext>
   );
