@@ -17,5 +17,9 @@ export BUNDLE_NAME=plugin
 export ENTRY_FILE="$PROJECT_ROOT/plugin.tsx"
 
 # A host loads the extension whether or not Metro runs, and Expo's development bundle throws unless
-# Metro served it. Debug builds therefore embed the production bundle too.
-CONFIGURATION=Release /bin/bash node_modules/react-native/scripts/react-native-xcode.sh
+# Metro served it. Debug builds therefore embed the production bundle too, which overrides the
+# variables that Xcode and `expo run:ios` set for Debug.
+unset SKIP_BUNDLING
+export CONFIGURATION=Release NODE_ENV=production BABEL_ENV=production
+
+/bin/bash node_modules/react-native/scripts/react-native-xcode.sh
