@@ -27,7 +27,6 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-mmkv', () => ({}));
 jest.mock('react-native-worklets', () => ({
   getUIRuntimeHolder: () => ({}),
-  registerCustomSerializable: () => {},
   runOnUISync: () => true,
 }));
 
