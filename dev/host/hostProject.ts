@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { createPreviewEngine } from '@/dev/engine/createPreviewEngine';
 import type { PreviewEngine } from '@/dev/engine/PreviewEngine';
 import { createBrowserStorage } from '@/dev/services/browserStorage';
+import { flattenPatch } from '@/src/patch/flatPatch';
+import { FACTORY_PRESETS } from '@/src/presets/factoryCatalog.generated';
+import { importPreset } from '@/src/presets/importPreset';
 import { createVersionedRecord } from '@/src/storage/versionedRecord';
 
 const INSTANCE_COUNT = 2;
@@ -18,9 +21,25 @@ export interface HostProject {
   engines: readonly PreviewEngine[];
 }
 
+/** Like the Audio Unit, a new instance holds factory program 0. */
+function createInstance(): PreviewEngine {
+  const engine = createPreviewEngine();
+  const [factoryPreset] = FACTORY_PRESETS;
+  if (factoryPreset) {
+    const { preset } = importPreset(factoryPreset.xml, () => crypto.randomUUID());
+    const metadata = {
+      presetId: factoryPreset.id,
+      presetName: preset.name,
+      hasUnsavedChanges: false,
+    };
+    engine.setPatch({ ...flattenPatch(preset.patch), ...metadata });
+  }
+  return engine;
+}
+
 /** Creates new instances and restores their saved state before any view exists, as hosts do. */
 export async function openProject(): Promise<HostProject> {
-  const engines = Array.from({ length: INSTANCE_COUNT }, createPreviewEngine);
+  const engines = Array.from({ length: INSTANCE_COUNT }, createInstance);
   for (const [index, state] of (projectRecord.read() ?? []).entries()) {
     await engines[index]?.host.restoreState(Uint8Array.from(state));
   }

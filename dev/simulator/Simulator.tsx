@@ -20,8 +20,9 @@ export function Simulator({ simulation }: { simulation: DeviceSimulation }) {
     function handleKeyDown({ key }: KeyboardEvent) {
       if (key === TOGGLE_KEY) setIsOpen((wasOpen) => !wasOpen);
     }
-    window.addEventListener('keydown', handleKeyDown);
-    return () => window.removeEventListener('keydown', handleKeyDown);
+    // A focused text field stops the event from bubbling.
+    window.addEventListener('keydown', handleKeyDown, { capture: true });
+    return () => window.removeEventListener('keydown', handleKeyDown, { capture: true });
   }, []);
 
   return (

@@ -1,20 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Notice } from '@/src/components/Notice';
-import { Pill } from '@/src/components/Pill';
-import { useLayout } from '@/src/layout/LayoutContext';
+import { ActionButton } from '@/src/components/ActionButton';
+import { AppText } from '@/src/components/AppText';
+import { GlassSurface } from '@/src/components/GlassSurface';
+import { Icon } from '@/src/components/Icon';
+import { useAnnouncement } from '@/src/components/useAnnouncement';
 import { useServices } from '@/src/services/ServicesContext';
 import type { AudioState } from '@/src/state/standalone/audioStore';
 import { useStandaloneStores } from '@/src/state/standalone/standaloneHooks';
-import { SPACING } from '@/src/theme/metrics';
+import { useColors } from '@/src/theme/colors';
+import { RADII, SPACING } from '@/src/theme/metrics';
 
 function describeProblem({ status, isInterrupted, failureCount }: AudioState) {
   if (isInterrupted) {
     return {
       tintName: 'warning',
       title: 'Audio is paused',
-      message: 'A call or another app interrupted it.',
+      message: 'A call or app interrupted it.',
       actionLabel: 'Resume',
     } as const;
   }
@@ -30,23 +33,52 @@ function describeProblem({ status, isInterrupted, failureCount }: AudioState) {
   return null;
 }
 
-/** Explains why the standalone app is silent. */
+/** Explains why the standalone app is silent. It floats over the keys, so the panel keeps its size. */
 export function AudioStatusBanner() {
+  const colors = useColors();
   const { engine } = useServices();
-  const { isShort } = useLayout();
   const problem = describeProblem(useStore(useStandaloneStores().audioStore));
+  useAnnouncement(problem?.title);
   if (!problem) return null;
 
   const { tintName, title, message, actionLabel } = problem;
   return (
-    <View style={styles.banner}>
-      <Notice tintName={tintName} title={title} messages={isShort ? [] : [message]}>
-        <Pill label={actionLabel} onTap={() => engine.startAudio()} />
-      </Notice>
+    <View style={styles.container}>
+      <GlassSurface isElevated style={styles.banner}>
+        <Icon name="speaker.slash" size={24} color={colors.tints[tintName].solid} />
+        <View accessible accessibilityRole="alert" style={styles.text}>
+          <AppText variant="sectionTitle" isScalable>
+            {title}
+          </AppText>
+          <AppText variant="footnote" isSecondary isScalable>
+            {message}
+          </AppText>
+        </View>
+        <ActionButton label={actionLabel} emphasis="prominent" onTap={() => engine.startAudio()} />
+      </GlassSurface>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACING.margin },
+  container: {
+    position: 'absolute',
+    left: SPACING.wide,
+    right: SPACING.wide,
+    bottom: SPACING.inset,
+    zIndex: 1,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  banner: {
+    width: '100%',
+    maxWidth: 460,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.margin,
+    padding: 10,
+    paddingLeft: SPACING.inset,
+    borderRadius: RADII.dialog,
+  },
+  text: { flex: 1 },
 });

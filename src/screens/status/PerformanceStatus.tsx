@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { TapArea } from '@/src/components/TapArea';
 import { getTouchTargetStyle } from '@/src/components/touchTarget';
+import { useLayout } from '@/src/layout/LayoutContext';
 import { formatNumber } from '@/src/patch/formatValue';
 import { TempoDialog } from '@/src/screens/settings/TempoDialog';
 import { useServices } from '@/src/services/ServicesContext';
@@ -21,12 +22,13 @@ function HostStatus() {
   const tempoBpm = useTempoBpm();
   return (
     <View accessible accessibilityLabel={`Host tempo: ${formatNumber('bpm', tempoBpm)}`}>
-      <StatusReadout inputLabel="Host" hasInput tempoBpm={tempoBpm} />
+      <StatusReadout inputLabel="Host" hasInput tempoBpm={tempoBpm} isCompact />
     </View>
   );
 }
 
 function StandaloneStatus() {
+  const { variant } = useLayout();
   const { accent } = useColors().tints;
   const tempoBpm = useTempoBpm();
   const hasInput = useHasMidiInput();
@@ -45,6 +47,7 @@ function StandaloneStatus() {
           hasInput={hasInput}
           tempoBpm={tempoBpm}
           tempoColor={accent.text}
+          isCompact={variant === 'compact'}
         />
       </TapArea>
       {isDialogOpen && <TempoDialog onDismiss={() => setIsDialogOpen(false)} />}

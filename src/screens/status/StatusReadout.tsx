@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
-import { useLayout } from '@/src/layout/LayoutContext';
 import { formatNumber } from '@/src/patch/formatValue';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/theme/metrics';
 
@@ -14,11 +13,17 @@ interface StatusReadoutProps {
   hasInput: boolean;
   tempoBpm: number;
   tempoColor?: string;
+  /** Two narrow lines, with the tempo in whole BPM. */
+  isCompact: boolean;
 }
 
-/** One line beside the whole panel's keyboard, and two narrow lines in compact layouts. */
-export function StatusReadout({ inputLabel, hasInput, tempoBpm, tempoColor }: StatusReadoutProps) {
-  const isCompact = useLayout().variant === 'compact';
+export function StatusReadout({
+  inputLabel,
+  hasInput,
+  tempoBpm,
+  tempoColor,
+  isCompact,
+}: StatusReadoutProps) {
   const textProps = { variant: isCompact ? 'label' : 'caption', isSecondary: true } as const;
 
   return (
