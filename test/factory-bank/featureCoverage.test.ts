@@ -26,9 +26,12 @@ function renderWithAllSources(patch: Patch) {
   return renderSpectrogram(patch, 84, [sendController('modWheel', 64), sendChannelPressure(127)]);
 }
 
-/** The first preset whose rendered sound changes when `removeFeature` is applied to its patch. */
+/**
+ * A preset whose rendered sound changes when `removeFeature` is applied to its patch. The search
+ * starts from the last program, because the Effects modulate most deeply and end it soonest.
+ */
 function findDependentPreset(removeFeature: (patch: Patch) => Patch) {
-  return BANK.find(({ patch }) => {
+  return BANK.findLast(({ patch }) => {
     const reducedPatch = removeFeature(patch);
     if (areValuesEqual(flattenPatch(patch).values, flattenPatch(reducedPatch).values)) return false;
     const [original, reduced] = [patch, reducedPatch].map(renderWithAllSources);

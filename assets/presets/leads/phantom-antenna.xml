@@ -1,5 +1,5 @@
 <preset version="1" id="794f5585-8b75-41f2-a899-80cebed48bff" program="99">
-  <name>Ether Wave</name>
+  <name>Phantom Antenna</name>
   <category>Leads</category>
   <patch voiceMode="monoLegato" glideMs="210" velocitySens="0.4" masterLevel="0.45">
     <osc enabled="true" partialCount="16" resolution="modern" level="0.66" coarse="12" fine="0">
