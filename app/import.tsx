@@ -1,10 +1,11 @@
-import { useGlobalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
+import { decodeFileUriParameter } from '@/src/screens/import/fileUriParameter';
 import { IncomingFileScreen } from '@/src/screens/import/IncomingFileScreen';
 import { closeOverlayRoute } from '@/src/screens/routerNavigation';
 
 export default function IncomingFileRoute() {
-  // `useLocalSearchParams` decodes a second time, which would corrupt the URI's own escapes.
-  const { fileUri } = useGlobalSearchParams<{ fileUri?: string }>();
+  const { file } = useLocalSearchParams();
+  const fileUri = typeof file === 'string' ? decodeFileUriParameter(file) : undefined;
   return <IncomingFileScreen fileUri={fileUri} onClose={closeOverlayRoute} />;
 }

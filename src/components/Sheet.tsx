@@ -4,14 +4,19 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '@/src/layout/LayoutContext';
 import { createRequiredContext } from '@/src/services/createRequiredContext';
 import { useColors } from '@/src/theme/colors';
-import { RADII, SPACING } from '@/src/theme/metrics';
+import { DURATIONS_MS, RADII, SPACING } from '@/src/theme/metrics';
 
 import { Backdrop } from './Backdrop';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+
+/** Larger than the distance at which iOS starts scrolling, so a text area in the sheet scrolls. */
+const DRAG_ACTIVATION_OFFSETS: [number, number] = [-16, 16];
 
 interface SheetProps extends SheetHeaderProps {
   maxWidth: number;
@@ -19,6 +24,8 @@ interface SheetProps extends SheetHeaderProps {
   canSwipeToDismiss?: boolean;
   /** The content offset of the focused text field, kept in view as the keyboard shrinks the sheet. */
   focusedFieldOffset?: number;
+  /** Set while a dialog is above the sheet; VoiceOver supports one modal view at a time. */
+  isCovered?: boolean;
   children: ReactNode;
 }
 
@@ -35,10 +42,12 @@ export function Sheet({
   maxWidth,
   canSwipeToDismiss = true,
   focusedFieldOffset,
+  isCovered = false,
   children,
   ...headerProps
 }: SheetProps) {
   const colors = useColors();
+  const { height } = useLayout();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const { title, onDismiss } = headerProps;
@@ -55,21 +64,27 @@ export function Sheet({
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={!isCovered}
       aria-label={title}
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}
     >
       <Backdrop color={colors.backdrop} onDismiss={onDismiss} />
-      <View style={[styles.column, { maxWidth }]}>
+      <Animated.View
+        exiting={SlideOutDown.duration(DURATIONS_MS.slide)}
+        style={[styles.column, { maxWidth }]}
+      >
         <SheetHeaderContext value={headerProps}>
           <BottomSheet
+            // An open sheet can keep its old position when the window rotates or resizes.
+            key={height}
             // By default the sheet is one VoiceOver element, which hides its controls.
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             backgroundComponent={null}
             handleComponent={SheetHandle}
+            activeOffsetY={DRAG_ACTIVATION_OFFSETS}
             enablePanDownToClose={canSwipeToDismiss}
             keyboardBlurBehavior="restore"
             topInset={insets.top + SPACING.gap}
@@ -89,7 +104,7 @@ export function Sheet({
             </BottomSheetScrollView>
           </BottomSheet>
         </SheetHeaderContext>
-      </View>
+      </Animated.View>
     </View>
   );
 }

@@ -10,6 +10,9 @@ export interface XmlElement {
 
 export const ATTRIBUTE_PREFIX = '@_';
 
+const KNOWN_ELEMENT_PATTERN =
+  /^(preset|name|category|patch|osc|partials|env|noise|lfo|delay|route)$/i;
+
 const REASONS_BY_VALIDATOR_CODE: Record<string, string> = {
   InvalidAttr: 'A setting is mistyped or repeated. Each one looks like level="0.8".',
   InvalidChar: 'An & can’t stand alone. Write it as &amp;.',
@@ -25,6 +28,8 @@ const parser = new XMLParser({
   htmlEntities: true,
   alwaysCreateTextNode: true,
   jPath: false,
+  // Returning false discards the element, which keeps a large file's tree small.
+  updateTag: (name) => KNOWN_ELEMENT_PATTERN.test(name),
   isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
 });
 

@@ -62,6 +62,7 @@ export function Header({ navigation, keyboardToggle }: HeaderProps) {
           <GlassButton label="More" icon="ellipsis" onTap={() => setIsMenuOpen(true)} />
         )}
         {hasEditButtons && <HistoryButtons />}
+        {hasHostTempo && <PerformanceStatus />}
       </View>
 
       <View style={isWide ? styles.wideSelector : styles.selector}>
@@ -72,7 +73,6 @@ export function Header({ navigation, keyboardToggle }: HeaderProps) {
       </View>
 
       <View style={[styles.group, styles.trailingGroup, isWide && styles.wideGroup]}>
-        {hasHostTempo && <PerformanceStatus />}
         {hasEditButtons && <GlassButton label="Save" onTap={savePreset} />}
         {variant !== 'compact' && (
           <GlassButton

@@ -18,7 +18,7 @@ export function HeaderMenu({ hasEditItems, onDismiss }: HeaderMenuProps) {
 
   const editItems: MenuItem[] = [
     ...useHistoryActions(),
-    { label: 'Save', icon: 'checkmark.circle', onSelect: savePreset },
+    { label: 'Save', icon: 'tray.and.arrow.down', onSelect: savePreset },
   ];
   const presetItems: MenuItem[] = [
     {

@@ -46,6 +46,7 @@ export function ImportSheet({ request }: { request: ImportRequest }) {
         action={saveButton}
         maxWidth={MAX_WIDTH}
         canSwipeToDismiss={!form.hasTypedText}
+        isCovered={isConfirmingDiscard}
         focusedFieldOffset={focusedFieldOffset}
         onDismiss={form.hasTypedText ? () => setIsConfirmingDiscard(true) : closeImport}
       >
@@ -114,7 +115,7 @@ export function ImportSheet({ request }: { request: ImportRequest }) {
           )}
           {form.text === '' && !readFailure && (
             <EmptyState
-              icon="tray.and.arrow.down"
+              icon="waveform"
               title="Add a shared sound"
               message="Paste a preset’s XML or choose its file. You can paste the whole message it came in."
             />

@@ -50,7 +50,7 @@ export function EmptyPresetList() {
     <EmptyState
       icon="magnifyingglass"
       title="No matching presets"
-      message="Check the spelling, or try another tab or category."
+      message="Try another word, tab or category."
     >
       {showAllButton}
     </EmptyState>

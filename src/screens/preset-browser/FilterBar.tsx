@@ -7,9 +7,19 @@ import { Pill } from '@/src/components/Pill';
 import { listCategories, type PresetFilter } from '@/src/presets/presetQuery';
 import { selectTabPresets } from '@/src/state/library/librarySelectors';
 import { useLibraryStore } from '@/src/state/library/useLibraryStore';
-import { MIN_TOUCH_SIZE, SPACING } from '@/src/theme/metrics';
+import { SPACING } from '@/src/theme/metrics';
 
-export function FilterBar() {
+/** Keeps the touch targets of pills in adjacent rows from overlapping. */
+export const PILL_ROW_GAP = 14;
+
+interface FilterBarProps {
+  /** The parent's padding, which the pills scroll through. */
+  edgeInset?: number;
+  /** Fills the available height with rows of pills, in place of one row. */
+  isWrapped?: boolean;
+}
+
+export function FilterBar({ edgeInset = 0, isWrapped = false }: FilterBarProps) {
   const tabPresets = useLibraryStore(selectTabPresets);
   const currentFilter = useLibraryStore((state) => state.query.filter);
   const updateQuery = useLibraryStore((state) => state.updateQuery);
@@ -21,11 +31,15 @@ export function FilterBar() {
 
   return (
     <ScrollView
-      horizontal
+      horizontal={!isWrapped}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
-      style={styles.bar}
-      contentContainerStyle={styles.content}
+      style={[isWrapped ? styles.wrappedBar : styles.bar, { marginHorizontal: -edgeInset }]}
+      contentContainerStyle={[
+        styles.content,
+        isWrapped && styles.wrappedContent,
+        { paddingHorizontal: edgeInset },
+      ]}
     >
       <Pill label="All" {...getFilterProps({ kind: 'all' })} />
       <Pill
@@ -43,5 +57,7 @@ export function FilterBar() {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, marginVertical: -SPACING.tight },
-  content: { height: MIN_TOUCH_SIZE, alignItems: 'center', gap: 6 },
+  wrappedBar: { flex: 1 },
+  content: { flexDirection: 'row', columnGap: 6, paddingVertical: PILL_ROW_GAP / 2 },
+  wrappedContent: { flexWrap: 'wrap', rowGap: PILL_ROW_GAP },
 });

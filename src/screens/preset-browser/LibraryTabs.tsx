@@ -7,7 +7,7 @@ export function LibraryTabs() {
   return (
     <SegmentedControl
       labels={['Factory', 'User']}
-      height={32}
+      height={36}
       selectedIndex={tab === 'factory' ? 0 : 1}
       onSelect={(index) => selectTab(index === 0 ? 'factory' : 'user')}
     />

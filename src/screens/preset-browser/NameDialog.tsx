@@ -12,6 +12,8 @@ import { PRESET_CATEGORIES, type PresetLabel } from '@/src/presets/preset';
 import { SAVE_FAILURE_MESSAGE } from '@/src/state/library/writeActions';
 import { SPACING } from '@/src/theme/metrics';
 
+import { PILL_ROW_GAP } from './FilterBar';
+
 interface NameFormProps {
   initialLabel: PresetLabel;
   /** Returns false if the write failed. */
@@ -101,7 +103,11 @@ function NameForm({
 
 const styles = StyleSheet.create({
   categoryField: { gap: SPACING.gap },
-  // The row gap keeps the pills' touch targets from overlapping.
-  categories: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap, rowGap: 14 },
+  categories: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.gap,
+    rowGap: PILL_ROW_GAP,
+  },
   category: { flexGrow: 1, maxWidth: '100%' },
 });

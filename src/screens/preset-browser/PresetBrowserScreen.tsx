@@ -19,6 +19,7 @@ import { StorageNotice } from './StorageNotice';
 
 const SIDEBAR_WIDTH = 340;
 const MIN_TWO_COLUMN_WIDTH = 640;
+const MIN_WRAPPED_FILTERS_HEIGHT = 440;
 const SIDEBAR_ENTRANCE = SlideInLeft.duration(DURATIONS_MS.slide).easing(
   Easing.bezier(0.33, 1, 0.68, 1),
 );
@@ -39,11 +40,8 @@ export function PresetBrowserScreen({ onClose }: PresetBrowserProps) {
   const Browser = isShort ? ShortBrowser : TallBrowser;
 
   return (
-    <View
-      onAccessibilityEscape={onClose}
-      style={[styles.screen, !isSidebar && { backgroundColor: colors.background }]}
-    >
-      {isSidebar && <Backdrop color={colors.panelScrim} onDismiss={onClose} />}
+    <View onAccessibilityEscape={onClose} style={styles.screen}>
+      <Backdrop color={isSidebar ? colors.panelScrim : colors.background} onDismiss={onClose} />
       <Animated.View
         testID="preset-browser"
         entering={isSidebar ? SIDEBAR_ENTRANCE : undefined}
@@ -69,7 +67,7 @@ function TallBrowser({ onClose }: PresetBrowserProps) {
       </BrowserToolbar>
       <LibraryTabs />
       <SearchField />
-      <FilterBar />
+      <FilterBar edgeInset={SPACING.margin} />
       <StorageNotice />
       <PresetList />
       <SaveButtons />
@@ -79,6 +77,7 @@ function TallBrowser({ onClose }: PresetBrowserProps) {
 
 /** For a phone in landscape and for wide, low plug-in windows. */
 function TwoColumnBrowser({ onClose }: PresetBrowserProps) {
+  const { height } = useLayout();
   return (
     <View style={[styles.columns, styles.shortPadding]}>
       <View style={styles.controlColumn}>
@@ -86,7 +85,7 @@ function TwoColumnBrowser({ onClose }: PresetBrowserProps) {
           <LibraryTabs />
         </BrowserToolbar>
         <SearchField />
-        <FilterBar />
+        <FilterBar isWrapped={height >= MIN_WRAPPED_FILTERS_HEIGHT} />
         <SaveButtons />
       </View>
       <View style={styles.column}>

@@ -14,8 +14,13 @@ import { RADII, SPACING } from '@/src/theme/metrics';
 
 import { SpectrumThumbnail } from './SpectrumThumbnail';
 
-/** A longer name is set smaller, on up to two lines. */
-const MAX_LARGE_NAME_LENGTH = 18;
+const MAX_CHARACTERS_PER_LINE = 16;
+const MAX_LINE_COUNT = 3;
+const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+});
 
 interface PresetRowProps {
   preset: PresetSummary;
@@ -25,11 +30,7 @@ interface PresetRowProps {
 
 function formatDetails({ category, thumbnail, updatedAt }: PresetSummary): string {
   const detail = updatedAt
-    ? new Date(updatedAt).toLocaleDateString(undefined, {
-        year: 'numeric',
-        month: 'short',
-        day: 'numeric',
-      })
+    ? DATE_FORMAT.format(new Date(updatedAt))
     : RESOLUTION_LABELS[thumbnail.resolution];
   return category ? `${category} · ${detail}` : detail;
 }
@@ -41,7 +42,8 @@ export const PresetRow = memo(function PresetRow({ preset, height, onOpenMenu }:
   const isFavorite = useLibraryStore((state) => state.favoriteIds.has(id));
   const loadPreset = useLibraryStore((state) => state.loadPreset);
   const toggleFavorite = useLibraryStore((state) => state.toggleFavorite);
-  const isNameLong = name.length > MAX_LARGE_NAME_LENGTH;
+  // A long name is set smaller, and the longest also takes the line of the details.
+  const nameLineCount = Math.min(Math.ceil(name.length / MAX_CHARACTERS_PER_LINE), MAX_LINE_COUNT);
   const details = formatDetails(preset);
 
   return (
@@ -59,25 +61,27 @@ export const PresetRow = memo(function PresetRow({ preset, height, onOpenMenu }:
         <SpectrumThumbnail thumbnail={preset.thumbnail} />
         <View style={styles.text}>
           <AppText
-            variant={isNameLong ? 'control' : 'body'}
+            variant={nameLineCount > 1 ? 'control' : 'body'}
             weight={isLoaded ? 'semibold' : 'regular'}
-            numberOfLines={isNameLong ? 2 : 1}
+            numberOfLines={nameLineCount}
             isScalable
           >
             {name}
           </AppText>
-          <View style={styles.details}>
-            {isLoaded && <Icon name="speaker.wave.2" size={13} color={tints.accent.text} />}
-            <AppText
-              variant="caption"
-              color={isLoaded ? tints.accent.text : secondaryText}
-              numberOfLines={1}
-              isScalable
-              style={styles.text}
-            >
-              {details}
-            </AppText>
-          </View>
+          {nameLineCount < MAX_LINE_COUNT && (
+            <View style={styles.details}>
+              {isLoaded && <Icon name="speaker.wave.2" size={13} color={tints.accent.text} />}
+              <AppText
+                variant="caption"
+                color={isLoaded ? tints.accent.text : secondaryText}
+                numberOfLines={1}
+                isScalable
+                style={styles.text}
+              >
+                {details}
+              </AppText>
+            </View>
+          )}
         </View>
       </TapArea>
       <IconButton

@@ -7,8 +7,8 @@ import type { ActionContext, LibraryDependencies } from './libraryState';
 import { applyInitPatch, applyPreset, getLivePatch, synchronizeLoadedPreset } from './loadedPreset';
 import { findPreset } from './presetLookup';
 
-/** A drag changes the patch on every frame; the draft is written at most once per interval. */
-const DRAFT_WRITE_INTERVAL_MS = 250;
+/** A drag changes the patch on every frame, so the draft is written once edits pause. */
+const DRAFT_DEBOUNCE_MS = 400;
 
 /** Loads the draft, or else the last preset, or else factory program 0. */
 export function restoreLastPreset(context: ActionContext): void {
@@ -58,7 +58,8 @@ export function persistLastPreset(dependencies: LibraryDependencies): () => void
     if (state.savedValues !== previousState.savedValues) {
       writeLastPreset();
     } else if (state.patch !== previousState.patch) {
-      pendingWrite ??= setTimeout(writeLastPreset, DRAFT_WRITE_INTERVAL_MS);
+      clearTimeout(pendingWrite);
+      pendingWrite = setTimeout(writeLastPreset, DRAFT_DEBOUNCE_MS);
     }
   });
 
