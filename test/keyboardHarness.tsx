@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { State } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { selectLayout } from '@/src/layout/layout';
@@ -69,7 +70,8 @@ export function createKeyTouches() {
   function dispatchTouches(callbackName, changedTouches) {
     const [anyKey] = screen.getAllByTestId(/^key-highlight/);
     const { handlers } = findGesture(anyKey, 'ManualGestureHandler');
-    handlers[callbackName]({ changedTouches, numberOfTouches: touchesById.size }, stateManager);
+    const event = { state: State.ACTIVE, changedTouches, numberOfTouches: touchesById.size };
+    handlers[callbackName](event, stateManager);
   }
 
   function pressKey(label, yRatio) {

@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -35,14 +36,38 @@ export function BipolarSlider({
   tintName,
   onDrag,
   onDragEnd,
-  style,
   ...viewProps
 }: BipolarSliderProps) {
-  const colors = useColors();
-  const halfTravel = useSharedValue(0);
   const reportDrag = useStableCallback(onDrag);
   const reportDragEnd = useStableCallback(onDragEnd);
-  const storedPosition = useDerivedValue(() => position);
+  const storedPosition = useSharedValue(position);
+  useEffect(() => storedPosition.set(position), [storedPosition, position]);
+
+  return (
+    <View {...viewProps}>
+      <SliderTrack
+        storedPosition={storedPosition}
+        tintName={tintName}
+        onDrag={reportDrag}
+        onDragEnd={reportDragEnd}
+      />
+    </View>
+  );
+}
+
+interface SliderTrackProps extends Pick<BipolarSliderProps, 'tintName' | 'onDrag' | 'onDragEnd'> {
+  storedPosition: SharedValue<number>;
+}
+
+/** Its props are constant, so the thumb moves without a render. */
+const SliderTrack = memo(function SliderTrack({
+  storedPosition,
+  tintName,
+  onDrag,
+  onDragEnd,
+}: SliderTrackProps) {
+  const colors = useColors();
+  const halfTravel = useSharedValue(0);
   const drag = useSharedValue<{ x: number; position: number } | null>(null);
 
   const gesture = useMemo(
@@ -61,13 +86,13 @@ export function BipolarSlider({
             1,
           );
           drag.set({ x, position: nextPosition });
-          scheduleOnRN(reportDrag, nextPosition);
+          scheduleOnRN(onDrag, nextPosition);
         })
         .onEnd(() => {
           drag.set(null);
-          scheduleOnRN(reportDragEnd);
+          scheduleOnRN(onDragEnd);
         }),
-    [drag, halfTravel, reportDrag, reportDragEnd, storedPosition],
+    [drag, halfTravel, onDrag, onDragEnd, storedPosition],
   );
 
   const thumbPosition = useDerivedValue(() => drag.get()?.position ?? storedPosition.get());
@@ -87,9 +112,9 @@ export function BipolarSlider({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        {...viewProps}
+        testID="slider-track"
         onLayout={({ nativeEvent }) => halfTravel.set((nativeEvent.layout.width - THUMB_SIZE) / 2)}
-        style={[styles.slider, style]}
+        style={styles.slider}
       >
         <View style={[styles.track, { backgroundColor: colors.track }]} />
         <View style={[styles.centerTick, { backgroundColor: colors.separator }]} />
@@ -99,14 +124,14 @@ export function BipolarSlider({
         <Animated.View
           style={[
             styles.thumb,
-            { backgroundColor: colors.textOnAccent, borderColor: colors.whiteKeyEdge },
+            { backgroundColor: colors.sliderThumb, borderColor: colors.knobBorder },
             thumbStyle,
           ]}
         />
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   slider: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },

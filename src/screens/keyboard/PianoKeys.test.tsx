@@ -70,6 +70,14 @@ test('the gesture activates with the first finger and ends with the last', () =>
   expect(touches.stateManager.end).toHaveBeenCalledTimes(1);
 });
 
+test('a cancellation ends the gesture', () => {
+  touches.pressKey('C4');
+
+  touches.cancelAll();
+
+  expect(touches.stateManager.end).toHaveBeenCalledTimes(1);
+});
+
 test('a slide starts the next note before it releases the previous one', () => {
   touches.pressKey('C4').moveTo(getKeyPoint('D4'));
 

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo } from 'react';
-import { Gesture, type TouchData } from 'react-native-gesture-handler';
+import { Gesture, State, type TouchData } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
@@ -56,28 +56,27 @@ export function useKeyGesture(keys: readonly KeyShape[], lowestNote: number, siz
       replaceTouches([...getOtherTouches(touchId), { touchId, semitoneOffset, note }]);
     }
 
-    return (
-      Gesture.Manual()
-        .onTouchesDown(({ changedTouches, numberOfTouches }, stateManager) => {
-          'worklet';
-          changedTouches.forEach(pressKey);
-          if (numberOfTouches === changedTouches.length) stateManager.activate();
-        })
-        .onTouchesMove(({ changedTouches }) => {
-          'worklet';
-          changedTouches.forEach(pressKey);
-        })
-        .onTouchesUp(({ changedTouches, numberOfTouches }, stateManager) => {
-          'worklet';
-          changedTouches.forEach(({ id }) => replaceTouches(getOtherTouches(id)));
-          if (numberOfTouches === 0) stateManager.end();
-        })
-        // Cancelling one touch cancels all. Changing the state here would re-enter this callback.
-        .onTouchesCancelled(() => {
-          'worklet';
-          replaceTouches([]);
-        })
-    );
+    return Gesture.Manual()
+      .onTouchesDown(({ changedTouches, numberOfTouches }, stateManager) => {
+        'worklet';
+        changedTouches.forEach(pressKey);
+        if (numberOfTouches === changedTouches.length) stateManager.activate();
+      })
+      .onTouchesMove(({ changedTouches }) => {
+        'worklet';
+        changedTouches.forEach(pressKey);
+      })
+      .onTouchesUp(({ changedTouches, numberOfTouches }, stateManager) => {
+        'worklet';
+        changedTouches.forEach(({ id }) => replaceTouches(getOtherTouches(id)));
+        if (numberOfTouches === 0) stateManager.end();
+      })
+      .onTouchesCancelled(({ state }, stateManager) => {
+        'worklet';
+        // Cancelling one touch cancels all of them, but on iOS it does not end a manual gesture.
+        replaceTouches([]);
+        if (state === State.BEGAN || state === State.ACTIVE) stateManager.end();
+      });
   }, [keys, keyTouches, lowestNote, replaceTouches, size, workletInput]);
 
   return { gesture, keyTouches };

@@ -1,18 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { renderModulationMatrix, submitNumberEntry } from '@/test/editorHarness';
 import { panElement, performAccessibilityAction, tapButton } from '@/test/gestures';
-import { advanceAnimations } from '@/test/keyboardHarness';
 import { reportLayout } from '@/test/renderApp';
 
 const getSlider = () => screen.getByLabelText('Route 1 Amount');
 
 /** Touches a slider whose thumb travels 100 points each way, and drags through `offsets`. */
 function dragSlider(...offsets) {
-  reportLayout(getSlider(), { width: 228, height: 44 });
-  advanceAnimations();
+  const track = within(getSlider()).getByTestId('slider-track');
+  reportLayout(track, { width: 228, height: 44 });
   panElement(
-    getSlider(),
+    track,
     [0, 0, ...offsets].map((offset) => ({ x: 30 + offset, y: 20 })),
   );
 }
