@@ -71,6 +71,12 @@ describe('an audio failure at launch', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  test('does not count the engine’s own attempts as retries', () => {
+    emitEngineEvent(renderFailedApp(), 'audioStatusChanged', FAILED_STATUS);
+
+    expect(screen.getByText('Audio couldn’t start')).toBeOnTheScreen();
+  });
+
   test('is reported again by a failed Retry', () => {
     renderFailedApp();
 

@@ -6,13 +6,13 @@ import { AppText } from '@/src/components/AppText';
 import { GlassSurface } from '@/src/components/GlassSurface';
 import { Icon } from '@/src/components/Icon';
 import { useAnnouncement } from '@/src/components/useAnnouncement';
-import { useServices } from '@/src/services/ServicesContext';
+import { useLayout } from '@/src/layout/LayoutContext';
 import type { AudioState } from '@/src/state/standalone/audioStore';
 import { useStandaloneStores } from '@/src/state/standalone/standaloneHooks';
 import { useColors } from '@/src/theme/colors';
 import { RADII, SPACING } from '@/src/theme/metrics';
 
-function describeProblem({ status, isInterrupted, failureCount }: AudioState) {
+function describeProblem({ status, isInterrupted, failedRetryCount }: AudioState) {
   if (isInterrupted) {
     return {
       tintName: 'warning',
@@ -25,7 +25,9 @@ function describeProblem({ status, isInterrupted, failureCount }: AudioState) {
     return {
       tintName: 'destructive',
       title:
-        failureCount > 1 ? `Still no audio after ${failureCount} tries` : 'Audio couldn’t start',
+        failedRetryCount > 0
+          ? `Still no audio after ${failedRetryCount + 1} tries`
+          : 'Audio couldn’t start',
       message: status.reason,
       actionLabel: 'Retry',
     } as const;
@@ -36,14 +38,15 @@ function describeProblem({ status, isInterrupted, failureCount }: AudioState) {
 /** Explains why the standalone app is silent. It floats over the keys, so the panel keeps its size. */
 export function AudioStatusBanner() {
   const colors = useColors();
-  const { engine } = useServices();
-  const problem = describeProblem(useStore(useStandaloneStores().audioStore));
+  const { isShort } = useLayout();
+  const audioState = useStore(useStandaloneStores().audioStore);
+  const problem = describeProblem(audioState);
   useAnnouncement(problem?.title);
   if (!problem) return null;
 
   const { tintName, title, message, actionLabel } = problem;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShort && styles.shortContainer]}>
       <GlassSurface isElevated style={styles.banner}>
         <Icon name="speaker.slash" size={24} color={colors.tints[tintName].solid} />
         <View accessible accessibilityRole="alert" style={styles.text}>
@@ -54,7 +57,7 @@ export function AudioStatusBanner() {
             {message}
           </AppText>
         </View>
-        <ActionButton label={actionLabel} emphasis="prominent" onTap={() => engine.startAudio()} />
+        <ActionButton label={actionLabel} emphasis="prominent" onTap={audioState.retryAudio} />
       </GlassSurface>
     </View>
   );
@@ -70,6 +73,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // Short layouts have the keyboard's controls at the leading edge of the keys.
+  shortContainer: { alignItems: 'flex-end' },
   banner: {
     width: '100%',
     maxWidth: 460,

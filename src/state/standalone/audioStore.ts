@@ -5,17 +5,25 @@ import type { AudioStatus, SynthEngine } from '@/src/services/SynthEngine';
 export interface AudioState {
   status: AudioStatus;
   isInterrupted: boolean;
-  /** The number of consecutive failed starts. */
-  failureCount: number;
+  isRetryPending: boolean;
+  /** Consecutive failures of `retryAudio`. The engine's own attempts are not counted. */
+  failedRetryCount: number;
+  retryAudio(): void;
 }
 
 export type AudioStore = StoreApi<AudioState>;
 
-export function createAudioStore(): AudioStore {
-  return createStore<AudioState>(() => ({
+export function createAudioStore(engine: SynthEngine): AudioStore {
+  return createStore<AudioState>((set) => ({
     status: { state: 'stopped' },
     isInterrupted: false,
-    failureCount: 0,
+    isRetryPending: false,
+    failedRetryCount: 0,
+
+    retryAudio() {
+      set({ isRetryPending: true });
+      engine.startAudio();
+    },
   }));
 }
 
@@ -23,11 +31,12 @@ export function createAudioStore(): AudioStore {
 export function connectAudioStore(store: AudioStore, engine: SynthEngine): () => void {
   const subscriptions = [
     engine.addListener('audioStatusChanged', (status) =>
-      store.setState(({ isInterrupted, failureCount }) => ({
+      store.setState(({ isInterrupted, isRetryPending, failedRetryCount }) => ({
         status,
         // The system does not always report the end of an interruption.
         isInterrupted: isInterrupted && status.state !== 'running',
-        failureCount: status.state === 'failed' ? failureCount + 1 : 0,
+        isRetryPending: false,
+        failedRetryCount: status.state === 'failed' ? failedRetryCount + Number(isRetryPending) : 0,
       })),
     ),
     engine.addListener('interrupted', ({ phase }) =>

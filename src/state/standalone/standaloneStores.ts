@@ -22,7 +22,7 @@ export function createStandaloneStores(services: Services, toastStore: ToastStor
   const settingsStore = createSettingsStore(services.storage.preferences, toastStore);
   return {
     settingsStore,
-    audioStore: createAudioStore(),
+    audioStore: createAudioStore(services.engine),
     midiDeviceStore: createMidiDeviceStore(),
     midiLearnStore: createMidiLearnStore(settingsStore, toastStore),
   };
