@@ -13,7 +13,7 @@ import {
   expectWithinDecibels,
 } from './support/assertions';
 import { measureLargestStep, measurePeak } from './support/level';
-import { createPartials, createPatch, createRoute, VOICE_GAIN } from './support/patches';
+import { createPatch, createRoute, createSinglePartial, VOICE_GAIN } from './support/patches';
 import { renderPatch, SAMPLE_RATE_HZ } from './support/renderPatch';
 import { sliceSignal } from './support/signal';
 import { measureSoundingNotes } from './support/spectrum';
@@ -51,7 +51,7 @@ const EDITS = [
   ['a lo-fi partial level', { osc1: { resolution: 'lofi' } }, { osc1: { partials: [0.1] } }],
   [
     'partial count',
-    { osc1: { partials: createPartials((partialNumber) => Number(partialNumber === 17)) } },
+    { osc1: { partials: createSinglePartial(17) } },
     { osc1: { partialCount: 32 } },
   ],
   ['resolution', { osc1: { partials: [0.03] } }, { osc1: { resolution: 'lofi' } }],

@@ -1,7 +1,7 @@
 import { editPatch, pressKey } from './support/actions';
 import { expectNear, expectSilence, expectWithinDecibels } from './support/assertions';
 import { measurePeak } from './support/level';
-import { createPartials, createPatch, VOICE_GAIN } from './support/patches';
+import { createPartials, createPatch, createSinglePartial, VOICE_GAIN } from './support/patches';
 import { getNoteFrequencyHz } from './support/pitch';
 import { renderHeldNote, renderPatch, SAMPLE_RATE_HZ } from './support/renderPatch';
 import { sliceSignal } from './support/signal';
@@ -77,7 +77,7 @@ test('the gain rule uses the true peak of 64 partials, which falls between table
 });
 
 test('a partial above half the sample rate aliases', () => {
-  const partials = createPartials((partialNumber) => Number(partialNumber === 10));
+  const partials = createSinglePartial(10);
 
   const signal = renderLofiNote(partials, 105);
 

@@ -10,8 +10,8 @@ import {
   setHold,
 } from './support/actions';
 import { expectBetween, expectNear } from './support/assertions';
-import { measureLargestDifference } from './support/level';
-import { createPatch } from './support/patches';
+import { convertToDecibels, measureLargestDifference } from './support/level';
+import { createPatch, VOICE_GAIN } from './support/patches';
 import { measureNote } from './support/pitch';
 import { renderHeldNote, renderPatch } from './support/renderPatch';
 import { findEndSeconds } from './support/timing';
@@ -197,6 +197,7 @@ describe.each([
   test('leaves a running release unchanged', () => {
     const signal = renderTail([0.1, releaseKey(60)], [0.2, action]);
 
-    expect(measureLargestDifference(signal, renderTail([0.1, releaseKey(60)]))).toBeLessThan(1e-6);
+    const difference = measureLargestDifference(signal, renderTail([0.1, releaseKey(60)]));
+    expect(convertToDecibels(difference / VOICE_GAIN)).toBeLessThanOrEqual(-100);
   });
 });

@@ -1,7 +1,7 @@
 import { editPatch, pressKey } from './support/actions';
 import { expectSilence, expectWithinDecibels } from './support/assertions';
 import { convertToDecibels, measurePeak } from './support/level';
-import { createPartials, createPatch, VOICE_GAIN } from './support/patches';
+import { createPartials, createPatch, createSinglePartial, VOICE_GAIN } from './support/patches';
 import { getNoteFrequencyHz } from './support/pitch';
 import { renderHeldNote, renderPatch, SAMPLE_RATE_HZ } from './support/renderPatch';
 import { createSignal, sliceSignal, subtractSignals } from './support/signal';
@@ -17,10 +17,6 @@ function getFrequenciesBelowNyquistHz(note, sampleRateHz) {
   return createPartials((partialNumber) => partialNumber * getNoteFrequencyHz(note)).filter(
     (frequencyHz) => frequencyHz < sampleRateHz / 2,
   );
-}
-
-function createSinglePartial(selectedNumber) {
-  return createPartials((partialNumber) => Number(partialNumber === selectedNumber));
 }
 
 test('acceptance 3: partial 20 is silent at 16 partials and sounds at 32', () => {

@@ -1,7 +1,13 @@
 import { pressKey, sendPitchBend } from './support/actions';
 import { expectWithinDecibels } from './support/assertions';
 import { convertToDecibels, measureRms } from './support/level';
-import { createPartials, createPatch, createRoute, VOICE_GAIN } from './support/patches';
+import {
+  createPartials,
+  createPatch,
+  createRoute,
+  createSinglePartial,
+  VOICE_GAIN,
+} from './support/patches';
 import { renderHeldNote, renderPatch, SAMPLE_RATE_HZ } from './support/renderPatch';
 import { createSignal, scaleSignal, sliceSignal, subtractSignals } from './support/signal';
 import { getNormalizationGain, sumPartials } from './support/sineSum';
@@ -102,14 +108,43 @@ describe.each(SCENARIOS)('under $name', (scenario) => {
   });
 });
 
-test('a vibrato of ±20 cents has no control-rate sideband above −100 dB', () => {
-  const patch = createPatch({
-    lfo1: { rateHz: 5 },
-    routes: [createRoute('lfo1', 'osc1Pitch', 0.2 / 12)],
-  });
-  const vibratoSidebandsHz = Array.from({ length: 81 }, (_, index) => 7040 + 5 * (index - 40));
+// The reference above follows the engine's own pitch path, so it cannot detect corners in that path.
+describe.each([1, 8, 40])(
+  'partial %d of 440 Hz has no control-rate sideband above −100 dB',
+  (partialNumber) => {
+    const partials = createSinglePartial(partialNumber);
+    const carrierHz = 440 * partialNumber;
 
-  const spur = measureLargestSpur(renderHeldNote(patch, 117), vibratoSidebandsHz);
+    /** The Bessel sidebands of an ideal vibrato, up to the order at which they are negligible. */
+    function getVibratoSidebandsHz(rateHz, depthSemitones) {
+      const modulationIndex = (carrierHz * (2 ** (depthSemitones / 12) - 1)) / rateHz;
+      const maxOrder = Math.ceil(modulationIndex + 6 * Math.cbrt(modulationIndex) + 6);
+      return Array.from(
+        { length: 2 * maxOrder + 1 },
+        (_, index) => carrierHz + rateHz * (index - maxOrder),
+      );
+    }
 
-  expect(convertToDecibels(spur / VOICE_GAIN)).toBeLessThanOrEqual(-100);
-});
+    test.each([
+      [2, 0.1],
+      [5, 0.2],
+      [6, 0.5],
+      [5, 2],
+      [20, 0.2],
+      [20, 1],
+    ])('under a %d Hz vibrato of ±%d semitones', (rateHz, depthSemitones) => {
+      const patch = createPatch({
+        osc1: { partialCount: 64, partials },
+        lfo1: { rateHz },
+        routes: [createRoute('lfo1', 'osc1Pitch', depthSemitones / 12)],
+      });
+
+      const spur = measureLargestSpur(
+        renderHeldNote(patch, 69),
+        getVibratoSidebandsHz(rateHz, depthSemitones),
+      );
+
+      expect(convertToDecibels(spur / VOICE_GAIN)).toBeLessThanOrEqual(-100);
+    });
+  },
+);

@@ -1,7 +1,7 @@
 // Time-domain level measurements. A NaN sample makes each result NaN, which fails any comparison.
 import { createSignal, subtractSignals, type Signal } from './signal';
 
-const { abs, floor, log10, max, PI, round, sin, sqrt } = Math;
+const { abs, log10, max, PI, sin, sqrt } = Math;
 
 export function convertToDecibels(gain: number): number {
   return 20 * log10(gain);
@@ -40,18 +40,6 @@ export function measureLargestStep({ samples }: Signal): number {
 
 export function measureLargestDifference(first: Signal, second: Signal): number {
   return measurePeak(subtractSignals(first, second));
-}
-
-/** One RMS value per consecutive window; works on any waveform. */
-export function measureRmsEnvelope(signal: Signal, windowSeconds: number): Signal {
-  const { samples, sampleRateHz } = signal;
-  const windowFrames = round(windowSeconds * sampleRateHz);
-  return createSignal(floor(samples.length / windowFrames), sampleRateHz / windowFrames, (index) =>
-    measureRms({
-      samples: samples.subarray(index * windowFrames, (index + 1) * windowFrames),
-      sampleRateHz,
-    }),
-  );
 }
 
 /**

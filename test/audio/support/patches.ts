@@ -35,6 +35,10 @@ export function createPartials(getLevel: (partialNumber: number) => number): num
   return Array.from({ length: MAX_PARTIAL_COUNT }, (_, index) => getLevel(index + 1));
 }
 
+export function createSinglePartial(selectedNumber: number): number[] {
+  return createPartials((partialNumber) => Number(partialNumber === selectedNumber));
+}
+
 export function createRoute(
   source: ModSource,
   destination: ModDestination,

@@ -120,7 +120,8 @@ export function measureLargestSpur(signal: Signal, expectedFrequenciesHz: number
   const halfWidthHz = (MAIN_LOBE_HALF_WIDTH_BINS * signal.sampleRateHz) / signal.samples.length;
   for (const frequencyHz of expectedFrequenciesHz) {
     const startBin = max(0, ceil((frequencyHz - halfWidthHz) / binWidthHz));
-    amplitudes.fill(0, startBin, ceil((frequencyHz + halfWidthHz) / binWidthHz));
+    const endBin = max(0, ceil((frequencyHz + halfWidthHz) / binWidthHz));
+    amplitudes.fill(0, startBin, endBin);
   }
   return amplitudes.reduce((first, second) => max(first, second));
 }
