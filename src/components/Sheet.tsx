@@ -47,7 +47,7 @@ export function Sheet({
   ...headerProps
 }: SheetProps) {
   const colors = useColors();
-  const { height } = useLayout();
+  const { width } = useLayout();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const { title, onDismiss } = headerProps;
@@ -76,8 +76,9 @@ export function Sheet({
       >
         <SheetHeaderContext value={headerProps}>
           <BottomSheet
-            // An open sheet can keep its old position when the window rotates or resizes.
-            key={height}
+            // An open sheet can keep its old position when the window rotates. The height is not the
+            // key, because a host that resizes for the keyboard would end text entry.
+            key={width}
             // By default the sheet is one VoiceOver element, which hides its controls.
             accessible={false}
             accessibilityRole={null}

@@ -10,7 +10,7 @@ import { useLibraryStore } from '@/src/state/library/useLibraryStore';
 import { usePatchStore } from '@/src/state/patchHooks';
 import { selectHasUnsavedChanges } from '@/src/state/patchStore';
 import { useColors } from '@/src/theme/colors';
-import { MIN_TOUCH_SIZE } from '@/src/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@/src/theme/metrics';
 
 /** A longer name is set smaller, on two lines, in place of the subtitle. */
 const MAX_LARGE_NAME_LENGTHS = { landscape: 26, portrait: 18, compact: 18 } as const;
@@ -84,7 +84,15 @@ const styles = StyleSheet.create({
   selector: { flexDirection: 'row', height: MIN_TOUCH_SIZE },
   surface: { borderRadius: MIN_TOUCH_SIZE / 2 },
   nameButton: { flex: 1, justifyContent: 'center' },
-  nameRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5 },
+  // A long name may use the empty part of the arrows' touch targets.
+  nameRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    marginHorizontal: -SPACING.gap,
+    pointerEvents: 'none',
+  },
   name: { flexShrink: 1 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
 });

@@ -25,7 +25,7 @@ export function EmptyPresetList() {
       <EmptyState
         icon="tray"
         title="No saved presets yet."
-        message="Shape a sound and tap Save, or import one that someone shared."
+        message="Save a sound, or import a shared one."
       >
         <ActionButton label="Import a preset" emphasis="tinted" onTap={() => openImport()} />
       </EmptyState>

@@ -11,10 +11,10 @@ import { useLibraryStore } from '@/src/state/library/useLibraryStore';
 import { usePatchStore } from '@/src/state/patchHooks';
 import { useColors } from '@/src/theme/colors';
 import { RADII, SPACING } from '@/src/theme/metrics';
+import type { TextVariant } from '@/src/theme/typography';
 
 import { SpectrumThumbnail } from './SpectrumThumbnail';
 
-const MAX_CHARACTERS_PER_LINE = 16;
 const MAX_LINE_COUNT = 3;
 const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
   year: 'numeric',
@@ -26,6 +26,13 @@ interface PresetRowProps {
   preset: PresetSummary;
   height: number;
   onOpenMenu: (preset: PresetSummary) => void;
+}
+
+/** A longer name is set smaller, and the longest also takes the line of the details. */
+function getNameLayout({ length }: string): { variant: TextVariant; lineCount: number } {
+  if (length <= 16) return { variant: 'body', lineCount: 1 };
+  if (length <= 19) return { variant: 'callout', lineCount: 2 };
+  return { variant: 'control', lineCount: length <= 32 ? 2 : MAX_LINE_COUNT };
 }
 
 function formatDetails({ category, thumbnail, updatedAt }: PresetSummary): string {
@@ -42,8 +49,7 @@ export const PresetRow = memo(function PresetRow({ preset, height, onOpenMenu }:
   const isFavorite = useLibraryStore((state) => state.favoriteIds.has(id));
   const loadPreset = useLibraryStore((state) => state.loadPreset);
   const toggleFavorite = useLibraryStore((state) => state.toggleFavorite);
-  // A long name is set smaller, and the longest also takes the line of the details.
-  const nameLineCount = Math.min(Math.ceil(name.length / MAX_CHARACTERS_PER_LINE), MAX_LINE_COUNT);
+  const nameLayout = getNameLayout(name);
   const details = formatDetails(preset);
 
   return (
@@ -61,14 +67,15 @@ export const PresetRow = memo(function PresetRow({ preset, height, onOpenMenu }:
         <SpectrumThumbnail thumbnail={preset.thumbnail} />
         <View style={styles.text}>
           <AppText
-            variant={nameLineCount > 1 ? 'control' : 'body'}
-            weight={isLoaded ? 'semibold' : 'regular'}
-            numberOfLines={nameLineCount}
+            variant={nameLayout.variant}
+            weight={isLoaded ? 'medium' : 'regular'}
+            numberOfLines={nameLayout.lineCount}
+            style={styles.name}
             isScalable
           >
             {name}
           </AppText>
-          {nameLineCount < MAX_LINE_COUNT && (
+          {nameLayout.lineCount < MAX_LINE_COUNT && (
             <View style={styles.details}>
               {isLoaded && <Icon name="speaker.wave.2" size={13} color={tints.accent.text} />}
               <AppText
@@ -109,10 +116,11 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: SPACING.gap,
     paddingLeft: SPACING.gap,
   },
   text: { flex: 1 },
+  name: { letterSpacing: -0.3 },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
   separator: {
     position: 'absolute',

@@ -6,7 +6,7 @@ import type { PresetThumbnail } from '@/src/presets/preset';
 import { useColors } from '@/src/theme/colors';
 import { RADII } from '@/src/theme/metrics';
 
-const PLOT_SIZE = { width: 40, height: 24 };
+const PLOT_SIZE = { width: 38, height: 24 };
 
 export function SpectrumThumbnail({ thumbnail }: { thumbnail: PresetThumbnail }) {
   const { graphBackground, tints } = useColors();
@@ -21,5 +21,5 @@ export function SpectrumThumbnail({ thumbnail }: { thumbnail: PresetThumbnail })
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: 7, borderRadius: RADII.control, pointerEvents: 'none' },
+  frame: { padding: 6, borderRadius: RADII.control, pointerEvents: 'none' },
 });
