@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/src/theme/colors';
@@ -26,11 +26,14 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
 
+  // `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <View
         role="dialog"
-        aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={onDismiss}
         style={StyleSheet.absoluteFill}

@@ -18,7 +18,7 @@ interface OverlayCardProps {
 export function OverlayCard({ onClose, style, children }: OverlayCardProps) {
   const colors = useColors();
   return (
-    <View style={styles.container} onAccessibilityEscape={onClose}>
+    <View style={styles.container} collapsable={false} onAccessibilityEscape={onClose}>
       <Backdrop color={colors.panelScrim} onDismiss={onClose} />
       <GlassSurface testID="overlay-card" isElevated style={[styles.card, style]}>
         {children}

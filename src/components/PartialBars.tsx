@@ -39,9 +39,10 @@ export function PartialBars({ size, levels, tint, isSegmented }: PartialBarsProp
   const strokeProps = {
     fill: 'none',
     strokeWidth: (BAR_WIDTH_RATIO * size.width) / levels.length,
+    // On iOS, an undefined value keeps the previous dash pattern.
     strokeDasharray: isSegmented
       ? [stepHeight * SEGMENT_HEIGHT_RATIO, stepHeight * (1 - SEGMENT_HEIGHT_RATIO)]
-      : undefined,
+      : [],
   };
   const fullLevels = levels.map(() => 1);
   const soundingLevels = isSegmented ? levels.map(quantizeLofiLevel) : levels;

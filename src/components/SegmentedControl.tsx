@@ -21,6 +21,8 @@ export interface SegmentedControlProps {
   renderSegment?: (index: number) => ReactNode;
   /** The visible height. Touch targets extend past it to `MIN_TOUCH_SIZE`. */
   height?: number;
+  /** Set when nothing fixes the control's width: Yoga would let growing segments fill the row. */
+  isContentSized?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +33,7 @@ export function SegmentedControl({
   onSelect,
   renderSegment,
   height = 30,
+  isContentSized = false,
   style,
 }: SegmentedControlProps) {
   const colors = useColors();
@@ -54,7 +57,7 @@ export function SegmentedControl({
             accessibilityLabel={groupLabel ? `${groupLabel}: ${label}` : label}
             aria-selected={isSelected}
             onTap={() => selectSegment(index)}
-            style={[styles.target, getTouchTargetStyle(segmentHeight)]}
+            style={[!isContentSized && styles.target, getTouchTargetStyle(segmentHeight)]}
           >
             <View style={[styles.segment, { height: segmentHeight }, isSelected && selectedStyle]}>
               {renderSegment?.(index) ?? (

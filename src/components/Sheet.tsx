@@ -64,7 +64,8 @@ export function Sheet({
   return (
     <View
       role="dialog"
-      aria-modal={!isCovered}
+      accessibilityViewIsModal={!isCovered}
+      collapsable={false}
       aria-label={title}
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}

@@ -57,7 +57,13 @@ function FrameContent({ navigation, children }: InstrumentFrameProps) {
         keyboardToggle={isCollapsible ? { isKeyboardVisible, toggleKeyboard } : undefined}
       />
       {!isPlugin && <AudioStatusBanner />}
-      <View style={isPanelVisible ? styles.content : styles.hidden}>{children}</View>
+      <View
+        aria-hidden={!isPanelVisible}
+        collapsable={false}
+        style={isPanelVisible ? styles.content : styles.hidden}
+      >
+        {children}
+      </View>
       {isKeyboardVisible && (
         <KeyboardStrip isExpanded={!isPanelVisible} status={<PerformanceStatus />} />
       )}
@@ -68,5 +74,6 @@ function FrameContent({ navigation, children }: InstrumentFrameProps) {
 const styles = StyleSheet.create({
   frame: { flex: 1, paddingVertical: SPACING.tight },
   content: { flex: 1 },
-  hidden: { display: 'none' },
+  // With `display: 'none'`, iOS recycles the views together with their gesture recognizers.
+  hidden: { position: 'absolute', width: '100%', height: 0, overflow: 'hidden' },
 });

@@ -110,7 +110,7 @@ export function RouteAmount({ slot }: { slot: RouteSlotParameters }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   slider: { flex: 1, marginHorizontal: SPACING.tight },
   stepper: { minWidth: 170 },
 });

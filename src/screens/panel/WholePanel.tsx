@@ -20,7 +20,7 @@ export function LandscapePanel({ onEditPartials }: PanelProps) {
   const meterStore = useMeterStore();
   return (
     <>
-      <View style={[panelStyles.row, styles.landscapeOscillators]}>
+      <View style={panelStyles.row}>
         <OscillatorSection oscillatorIndex={0} arrangement="box" onEditPartials={onEditPartials} />
         <OscillatorSection oscillatorIndex={1} arrangement="box" onEditPartials={onEditPartials} />
         <View style={styles.sideColumn}>
@@ -28,7 +28,7 @@ export function LandscapePanel({ onEditPartials }: PanelProps) {
           <MasterSection meterStore={meterStore} />
         </View>
       </View>
-      <View style={[panelStyles.row, styles.landscapeEffects]}>
+      <View style={styles.landscapeEffects}>
         <View style={panelStyles.row}>
           <LfoSection lfoIndex={0} arrangement="box" />
           <LfoSection lfoIndex={1} arrangement="box" />
@@ -86,8 +86,7 @@ export function PortraitPanel({ onEditPartials }: PanelProps) {
 
 const styles = StyleSheet.create({
   sideColumn: { width: '18.3%', minWidth: 186, gap: SPACING.gap },
-  landscapeOscillators: { flex: 1.07 },
-  landscapeEffects: { minHeight: 238 },
+  landscapeEffects: { height: '47.6%', minHeight: 238, flexDirection: 'row', gap: SPACING.gap },
   landscapeDelays: { flex: 1.3 },
   portraitSideColumn: { width: '29%' },
   portraitRow: { height: '19.5%', minHeight: 154, flexDirection: 'row', gap: SPACING.gap },

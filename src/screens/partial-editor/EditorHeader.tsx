@@ -64,7 +64,7 @@ export function VoicingSegments() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   title: { marginRight: SPACING.tight },
-  oscillatorSwitch: { flexGrow: 1, maxWidth: 140 },
+  oscillatorSwitch: { flexGrow: 1, flexShrink: 1, maxWidth: 140 },
   trailingControls: { marginLeft: 'auto' },
   segments: { minWidth: 140 },
 });

@@ -40,7 +40,7 @@ export function PresetBrowserScreen({ onClose }: PresetBrowserProps) {
   const Browser = isShort ? ShortBrowser : TallBrowser;
 
   return (
-    <View onAccessibilityEscape={onClose} style={styles.screen}>
+    <View collapsable={false} onAccessibilityEscape={onClose} style={styles.screen}>
       <Backdrop color={isSidebar ? colors.panelScrim : colors.background} onDismiss={onClose} />
       <Animated.View
         testID="preset-browser"

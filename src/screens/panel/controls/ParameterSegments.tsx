@@ -4,7 +4,7 @@ import { useParameterValue, usePatchStore } from '@/src/state/patchHooks';
 
 interface ParameterSegmentsProps extends Pick<
   SegmentedControlProps,
-  'renderSegment' | 'height' | 'style'
+  'renderSegment' | 'height' | 'isContentSized' | 'style'
 > {
   parameter: ChoiceParameter;
 }

@@ -33,12 +33,12 @@ export function ExpandedNoiseSection({ arrangement }: { arrangement: Arrangement
   return (
     <SectionCard>
       <SectionHeader title="Noise">
-        <ParameterSegments parameter={PARAMETERS.noise.mode} />
+        <ParameterSegments parameter={PARAMETERS.noise.mode} isContentSized />
       </SectionHeader>
       <View style={isRow ? panelStyles.row : panelStyles.column}>
         <NoiseGraph />
         <View style={[panelStyles.line, isRow && styles.rowControls]}>
-          <View style={[panelStyles.knobs, !isRow && styles.wideKnob]}>
+          <View style={[panelStyles.knobs, isRow ? styles.narrowKnob : styles.wideKnob]}>
             <ParameterKnob
               parameter={PARAMETERS.noise.level}
               tintName="noise"
@@ -54,4 +54,8 @@ export function ExpandedNoiseSection({ arrangement }: { arrangement: Arrangement
   );
 }
 
-const styles = StyleSheet.create({ rowControls: { width: 220 }, wideKnob: { width: 96 } });
+const styles = StyleSheet.create({
+  rowControls: { width: 220 },
+  narrowKnob: { width: 54 },
+  wideKnob: { width: 96 },
+});

@@ -57,8 +57,8 @@ export function OscillatorSection({
         leading={<PowerSwitch parameter={enabled} tintName={tintName} />}
         title={hasTitle ? enabled.section : undefined}
       >
-        <ParameterSegments parameter={partialCount} />
-        <ParameterSegments parameter={resolution} />
+        <ParameterSegments parameter={partialCount} isContentSized />
+        <ParameterSegments parameter={resolution} isContentSized />
       </SectionHeader>
       {arrangement === 'box' && (
         <>
