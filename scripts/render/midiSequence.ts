@@ -1,12 +1,12 @@
 import type { MidiEvent, MidiHeader } from 'midi-file';
 
+import { PITCH_BEND_CENTER } from '@/src/services/midiMessage';
 import type { MidiMessage } from '@/src/services/SynthEngine';
 
 import { mergeTracks } from './mergeTracks';
 import { createInvalidMidiError, parseMidiFile } from './midiFile';
 
 const DEFAULT_MICROSECONDS_PER_BEAT = 500_000;
-const PITCH_BEND_CENTER = 8192;
 /** The SMPTE rate code 29 means 30 drop-frame. */
 const DROP_FRAME_RATE_CODE = 29;
 const DROP_FRAME_RATE_HZ = 30_000 / 1001;

@@ -1,13 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import {
+  CONTROL_CHANGE_STATUS,
+  getMessageType,
+  MOD_WHEEL_CONTROLLER,
+  PITCH_BEND_CENTER,
+  PITCH_BEND_STATUS,
+  RESET_CONTROLLERS_CONTROLLER,
+} from '@/src/services/midiMessage';
 import type { MidiMessage, SynthEngine } from '@/src/services/SynthEngine';
 
-export const CONTROL_CHANGE_STATUS = 0xb0;
-export const PITCH_BEND_STATUS = 0xe0;
-export const MOD_WHEEL_CONTROLLER = 1;
-export const PITCH_BEND_CENTER = 8192;
-
-const RESET_CONTROLLERS_CONTROLLER = 121;
+export { CONTROL_CHANGE_STATUS, MOD_WHEEL_CONTROLLER, PITCH_BEND_CENTER, PITCH_BEND_STATUS };
 
 /** What the keyboard strip shows. It outlives the strip, which can be collapsed. */
 export interface KeyboardState {
@@ -49,8 +52,9 @@ export function createKeyboardStore(engine: SynthEngine): KeyboardStore {
       set({ isHoldOn });
     },
 
-    trackMidiMessage({ status, data1, data2 }) {
-      const messageType = status & 0xf0;
+    trackMidiMessage(message) {
+      const { data1, data2 } = message;
+      const messageType = getMessageType(message);
       if (messageType === PITCH_BEND_STATUS) set({ pitchBend: (data2 << 7) | data1 });
       if (messageType !== CONTROL_CHANGE_STATUS) return;
       if (data1 === MOD_WHEEL_CONTROLLER) set({ modWheel: data2 });

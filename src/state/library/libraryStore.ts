@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { UNFILTERED_QUERY } from '@/src/presets/presetQuery';
+import { getMessageType, PROGRAM_CHANGE_STATUS } from '@/src/services/midiMessage';
 import { createFavoritesRepository } from '@/src/storage/favoritesRepository';
 import { createPresetRepository } from '@/src/storage/presetRepository';
 
@@ -10,9 +11,6 @@ import type { LibraryData, LibraryDependencies, LibraryState, LibraryStore } fro
 import { createLoadActions } from './loadActions';
 import { createShareActions } from './shareActions';
 import { createWriteActions } from './writeActions';
-
-const MESSAGE_TYPE_MASK = 0xf0;
-const PROGRAM_CHANGE = 0xc0;
 
 const INITIAL_DATA: LibraryData = {
   tab: 'factory',
@@ -70,8 +68,8 @@ export function connectLibraryStore(
   const stopPersisting = mode === 'standalone' ? persistLastPreset(dependencies) : undefined;
   const subscriptions = [
     engine.addListener('patchReplaced', refreshLoadedPreset),
-    engine.addListener('midiMessageReceived', ({ status, data1 }) => {
-      if ((status & MESSAGE_TYPE_MASK) === PROGRAM_CHANGE) loadProgram(data1);
+    engine.addListener('midiMessageReceived', (message) => {
+      if (getMessageType(message) === PROGRAM_CHANGE_STATUS) loadProgram(message.data1);
     }),
   ];
 

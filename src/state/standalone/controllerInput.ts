@@ -1,9 +1,9 @@
 import type { Parameter } from '@/src/patch/parameter';
 import { convertPositionToValue } from '@/src/patch/taper';
+import { CONTROL_CHANGE_STATUS, getMessageType } from '@/src/services/midiMessage';
 import type { SynthEngine } from '@/src/services/SynthEngine';
 
 import { createEditGesture, type EditGesture } from '../editGesture';
-import { CONTROL_CHANGE_STATUS } from '../keyboardStore';
 import type { PatchStore } from '../patchStore';
 import { findAssignedParameter, type MidiLearnStore } from './midiLearnStore';
 import type { SettingsStore } from './settingsStore';
@@ -48,15 +48,16 @@ export function connectControllerInput(
     sweepsByAddress.set(address, { gesture, timeout: setTimeout(gesture.end, SWEEP_TIMEOUT_MS) });
   }
 
-  const subscription = engine.addListener('midiMessageReceived', ({ status, data1, data2 }) => {
-    if ((status & 0xf0) !== CONTROL_CHANGE_STATUS) return;
+  const subscription = engine.addListener('midiMessageReceived', (message) => {
+    if (getMessageType(message) !== CONTROL_CHANGE_STATUS) return;
+    const { data1: controller, data2: controllerValue } = message;
     const { request, learnController } = midiLearnStore.getState();
     if (request) {
-      learnController(data1);
+      learnController(controller);
       return;
     }
-    const parameter = findAssignedParameter(settingsStore.getState().settings, data1);
-    if (parameter) moveParameter(parameter, data2);
+    const parameter = findAssignedParameter(settingsStore.getState().settings, controller);
+    if (parameter) moveParameter(parameter, controllerValue);
   });
 
   return () => {
