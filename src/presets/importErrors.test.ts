@@ -36,6 +36,7 @@ test.each([
     SAMPLE_XML.slice(0, SAMPLE_XML.indexOf('white')),
     'Line 13: The preset is cut off.',
   ],
+  ['XML without its first line', SAMPLE_XML.replace(/.*/, ''), 'Line 1: The start is missing.'],
   ['a mismatched end tag', SAMPLE_XML.replace('</osc>', '</lfo>'), 'Line 8: A tag is mistyped'],
   ['an unquoted value', SAMPLE_XML.replace('"white"', 'white'), 'Line 13: A setting is mistyped'],
   [

@@ -42,8 +42,15 @@ const VARIANTS = {
   'angle brackets in message text': (xml) =>
     `From: <sender@example.com>\n<sender> ${xml}<Media omitted>`,
   'a message that mentions the root tag': (xml) => `Copy from <preset> to </preset>:\n${xml}`,
-  'unknown elements and attributes': (xml) =>
-    xml.replace('<noise', '<reverb size="1"><room/></reverb><noise note="a “b” > c"'),
+  'email quoting of wrapped lines': (xml) => xml.replaceAll(' ', '\n').replace(/^/gm, '> '),
+  'nested email quoting': (xml) => xml.replaceAll(' ', '\n').replace(/^/gm, '>> > '),
+  'a closing bracket at the start of a line': (xml) => xml.replaceAll('">', '"\n>'),
+  'percent signs': (xml) => xml.replace('"0.75"', '"75%"').replace('"-0.015"', '"-1,5 %"'),
+  'time units': (xml) => xml.replace('"820"', '"820 ms"').replace('"1200"', '"1.2s"'),
+  'frequency units': (xml) => xml.replace('"5.2"', '"5.2Hz"').replace('"6400"', '"6.4 kHz"'),
+  'pitch units': (xml) => xml.replace('"7"', '"+7 st"').replace('"-4.5"', '"−4.5 ct"'),
+  'unknown elements': (xml) =>
+    xml.replace('<noise', '<reverb note="a “b” > c"><room/></reverb><noise'),
   'elements with reserved names': (xml) =>
     xml.replace('<name>', '<constructor/><__proto__ prototype="1"/><name>'),
   'a factory id and program': (xml) =>
@@ -73,6 +80,18 @@ test('omitted trailing partial levels are 0', () => {
 
   expect(partials).toEqual([0, 0.5, ...Array(62).fill(0)]);
 });
+
+test.each(['1, 0.5, 0.25', '1,0.5,0.25,', '1 , 0.5 , 0.25', '1, 0,5, 0,25', '1;0,5;0,25'])(
+  'the partial list "%s" has three levels',
+  (levelsText) => {
+    const xml = `<preset><patch><osc><partials>${levelsText}</partials></osc></patch></preset>`;
+
+    const { preset, warnings } = importPreset(xml, randomUUID);
+
+    expect(preset.patch.osc[0].partials.slice(0, 4)).toEqual([1, 0.5, 0.25, 0]);
+    expect(warnings).toEqual([]);
+  },
+);
 
 test.each([
   ['007', '007'],

@@ -7,6 +7,7 @@ import { quoteValue, type ImportWarning } from './xml/importWarning';
 import { InvalidPresetError } from './xml/InvalidPresetError';
 import { parseDecimal } from './xml/parameterText';
 import { readPatchElement } from './xml/readPatchElement';
+import { reportIgnoredContent } from './xml/reportIgnoredContent';
 import {
   getAttribute,
   getChildren,
@@ -31,7 +32,7 @@ export function checkPresetSize(byteCount: number): void {
   }
 }
 
-function checkVersion(root: XmlElement | undefined, warnings: ImportWarning[]): void {
+function checkVersion(root: XmlElement, warnings: ImportWarning[]): void {
   const text = getAttribute(root, 'version');
   if (text === undefined) return;
   const version = parseDecimal(text) ?? 0;
@@ -43,7 +44,7 @@ function checkVersion(root: XmlElement | undefined, warnings: ImportWarning[]): 
   });
 }
 
-function readLabel(root: XmlElement | undefined, field: string, warnings: ImportWarning[]): string {
+function readLabel(root: XmlElement, field: string, warnings: ImportWarning[]): string {
   const text = normalizeName(getText(getChildren(root, field)[0]));
   const label = truncateName(text);
   if (label !== text) {
@@ -53,7 +54,7 @@ function readLabel(root: XmlElement | undefined, field: string, warnings: Import
   return label;
 }
 
-function readCategory(root: XmlElement | undefined, warnings: ImportWarning[]): string | undefined {
+function readCategory(root: XmlElement, warnings: ImportWarning[]): string | undefined {
   const label = readLabel(root, 'Category', warnings);
   if (label === '') return undefined;
   return PRESET_CATEGORIES.find((name) => name.toLowerCase() === label.toLowerCase()) ?? label;
@@ -77,6 +78,7 @@ export function importPreset(text: string, createUuid: () => string): ImportedPr
   const name = readLabel(root, 'Name', warnings) || INIT_PRESET_NAME;
   const category = readCategory(root, warnings);
   const flatPatch = readPatchElement(getChildren(root, 'patch')[0], warnings);
+  reportIgnoredContent(root, 'preset', warnings);
   return { preset: { name, category, patch: unflattenPatch(flatPatch, createUuid) }, warnings };
 }
 

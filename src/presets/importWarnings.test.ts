@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { INIT_PATCH } from '@/src/patch/flatPatch';
+
 import { importPreset } from './importPreset';
 import { formatImportWarning } from './xml/importWarning';
 
@@ -23,6 +25,7 @@ test.each([
   ['level', '', 0.8, 'Osc 1 Level: “” isn’t a number. Using 0.8.'],
   ['level', 'NaN', 0.8, 'Osc 1 Level: “NaN” isn’t a number. Using 0.8.'],
   ['level', '0x1', 0.8, 'Osc 1 Level: “0x1” isn’t a number. Using 0.8.'],
+  ['level', '-6 dB', 0.8, 'Osc 1 Level: “-6 dB” isn’t a number. Using 0.8.'],
   ['enabled', 'maybe', true, 'Osc 1 Power: “maybe” isn’t true or false. Using true.'],
   ['partialCount', '48', 16, 'Osc 1 Partial Count: “48” isn’t one of the choices. Using 16.'],
   [
@@ -79,6 +82,41 @@ test('the 17th route is dropped with a warning', () => {
 
   expect(patch.routes).toHaveLength(16);
   expect(warnings).toEqual(['Route 17: “lfo1 → master” is over the limit of 16. Route left out.']);
+});
+
+test.each([
+  [
+    'a misspelled attribute',
+    '<osc><env attack="40"/></osc>',
+    '<env>: “attack” isn’t one of its settings. Left out.',
+  ],
+  [
+    'an envelope after its oscillator',
+    '<osc/><env attackMs="40"/>',
+    '<env>: It belongs directly inside <osc>. Left out.',
+  ],
+  [
+    'a route inside a wrapper',
+    `<routes>${VALID_ROUTE}</routes>`,
+    '<route>: It belongs directly inside <patch>. Left out.',
+  ],
+  ['a third oscillator', '<osc/><osc/><osc/>', '<osc>: 3 are too many. Using the first 2.'],
+  [
+    'an attribute written as an element',
+    '<lfo><rateHz>2</rateHz></lfo>',
+    '<ratehz>: Write it as <lfo rateHz="…">. Left out.',
+  ],
+])('%s is ignored with a warning', (_, content, expectedWarning) => {
+  const { patch, warnings } = importPatchContent(content);
+
+  expect(patch).toEqual(INIT_PATCH);
+  expect(warnings).toEqual([expectedWarning]);
+});
+
+test('a section outside the patch element gets a warning', () => {
+  const { warnings } = importXml('<preset><osc level="0.5"/></preset>');
+
+  expect(warnings).toEqual(['<osc>: It belongs directly inside <patch>. Left out.']);
 });
 
 test('a name over 40 characters is shortened with a warning', () => {

@@ -55,6 +55,10 @@ function isPresetStart(text: string, tag: Tag): boolean {
   return !/^<preset>\s*[^\s<>]/i.test(text.slice(tag.startIndex, tag.endIndex + 80));
 }
 
+function isPresetEnd(tag: Tag): boolean {
+  return tag.name === 'preset' && tag.kind === 'end';
+}
+
 /** A start tag alone, such as `<Ann>` in a chat log, is message text and not an element. */
 function completesElement(tag: Tag): boolean {
   return tag.kind !== 'start' && tag.name !== 'preset';
@@ -65,21 +69,22 @@ function createWrongRootError(text: string, root: Tag): InvalidPresetError {
   return createError(text, root.startIndex, reason);
 }
 
+function createMissingRootError(text: string, tags: Tag[]): InvalidPresetError {
+  if (tags.some(isPresetEnd)) {
+    return createError(text, 0, 'The start is missing. Copy all of it, from <preset>.');
+  }
+  if (tags[0] && tags.some(completesElement)) return createWrongRootError(text, tags[0]);
+  return createError(text, 0, 'There’s no preset in this text. One starts with <preset>.');
+}
+
 /** Returns the index range of the only `<preset>` element. */
 function findPresetRange(text: string): [number, number] {
   const tags = listTags(text);
   const [startTag, secondStartTag] = tags.filter((tag) => isPresetStart(text, tag));
-  if (!startTag) {
-    if (tags[0] && tags.some(completesElement)) throw createWrongRootError(text, tags[0]);
-    throw createError(text, 0, 'There’s no preset in this text. One starts with <preset>.');
-  }
+  if (!startTag) throw createMissingRootError(text, tags);
 
   const endTag =
-    startTag.kind === 'empty'
-      ? startTag
-      : tags
-          .slice(tags.indexOf(startTag))
-          .find((tag) => tag.name === 'preset' && tag.kind === 'end');
+    startTag.kind === 'empty' ? startTag : tags.slice(tags.indexOf(startTag)).find(isPresetEnd);
   if (!endTag) {
     const reason = 'The preset is cut off. Copy all of it, down to </preset>.';
     throw createError(text, text.trimEnd().length, reason);
@@ -111,13 +116,19 @@ function normalizeAttributes(attributes: string): string {
     );
 }
 
+/** If the preset is quoted, as in an email reply, removes the `>` prefix from every line. */
+function removeQuotePrefixes(text: string): string {
+  const isQuoted = /^[ \u00A0]*>.*<preset/im.test(text);
+  return isQuoted ? text.replace(/^[> \u00A0]+/gm, '') : text;
+}
+
 /**
  * Isolates the `<preset>` element from the message around it, and reverts what messaging apps do to
  * tags. Element names become upper case, which also keeps `constructor` from reaching the parser,
  * where it is reserved. Line breaks are preserved. Throws `InvalidPresetError`.
  */
 export function extractPresetXml(pastedText: string): { xml: string; firstLine: number } {
-  const text = pastedText.replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n');
+  const text = removeQuotePrefixes(pastedText.replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n'));
   const [startIndex, endIndex] = findPresetRange(text);
   const xml = text
     .slice(startIndex, endIndex)

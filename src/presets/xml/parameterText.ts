@@ -6,11 +6,13 @@ import {
   type NumberParameter,
   type Parameter,
 } from '@/src/patch/parameter';
+import { ENTRY_UNITS, roundToDecimalPrecision } from '@/src/patch/parseValue';
 
 import { quoteValue, type ImportWarning } from './importWarning';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
-const THOUSANDS_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
+const QUANTITY_PATTERN = /^(\S*\d)\s*([a-z%]+)$/i;
+const THOUSANDS_PATTERN = /^[1-9]\d{0,2},\d{3}\D*$/;
 
 interface ParsedValue {
   value: number;
@@ -24,6 +26,16 @@ export function parseDecimal(text: string): number | undefined {
   return DECIMAL_PATTERN.test(normalizedText) ? Number(normalizedText) : undefined;
 }
 
+/** Like `parseDecimal`, and accepts the unit that the panel shows: `75%`, `1.2 s`, `6.4 kHz`. */
+function parseQuantity({ unit }: NumberParameter, text: string): number | undefined {
+  const [, digits, suffix] = QUANTITY_PATTERN.exec(text) ?? [];
+  if (digits === undefined || suffix === undefined) return parseDecimal(text);
+  const value = parseDecimal(digits);
+  const scale = ENTRY_UNITS[unit].scalesBySuffix.get(suffix.toLowerCase());
+  if (value === undefined || scale === undefined) return undefined;
+  return roundToDecimalPrecision(value * scale);
+}
+
 /** Returns -1 if no option matches. */
 export function findOptionIndex(parameter: ChoiceParameter, text: string): number {
   const lowerCaseText = text.toLowerCase();
@@ -35,7 +47,7 @@ export function findOptionIndex(parameter: ChoiceParameter, text: string): numbe
 }
 
 function parseNumber(parameter: NumberParameter, text: string): ParsedValue {
-  const givenValue = parseDecimal(text);
+  const givenValue = parseQuantity(parameter, text);
   if (givenValue === undefined) return { value: parameter.defaultValue, problem: 'isn’t a number' };
 
   const { min, max } = parameter;
@@ -43,13 +55,14 @@ function parseNumber(parameter: NumberParameter, text: string): ParsedValue {
   if (THOUSANDS_PATTERN.test(text) && givenValue * 1000 <= max) {
     return { value, problem: 'is read with a decimal comma' };
   }
-  if (givenValue < min || givenValue > max)
+  if (givenValue < min || givenValue > max) {
     return { value, problem: `is outside ${min} to ${max}` };
+  }
   if (value !== givenValue) return { value, problem: 'isn’t a whole number' };
   return { value };
 }
 
-function parseValue(parameter: Parameter, text: string): ParsedValue {
+function parseParameterValue(parameter: Parameter, text: string): ParsedValue {
   switch (parameter.kind) {
     case 'number':
       return parseNumber(parameter, text);
@@ -83,7 +96,7 @@ export function parseParameterText(
   text: string,
   warnings: ImportWarning[],
 ): number {
-  const { value, problem } = parseValue(parameter, text);
+  const { value, problem } = parseParameterValue(parameter, text);
   if (problem) {
     const message = `${quoteValue(text)} ${problem}. Using ${formatParameterText(parameter, value)}.`;
     warnings.push({ field: getParameterName(parameter), message });

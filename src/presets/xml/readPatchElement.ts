@@ -3,7 +3,7 @@ import { isParameter, PARAMETERS } from '@/src/patch/parameterTable';
 import { MAX_PARTIAL_COUNT, MAX_ROUTE_COUNT } from '@/src/patch/patch';
 
 import { quoteValue, type ImportWarning } from './importWarning';
-import { findOptionIndex, parseParameterText } from './parameterText';
+import { findOptionIndex, parseDecimal, parseParameterText } from './parameterText';
 import { getAttribute, getChildren, getText, type XmlElement } from './xmlElement';
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
@@ -25,6 +25,14 @@ function readAttributes(element: XmlElement | undefined, section: object, output
   }
 }
 
+/** Splits at white space, at semicolons, and at commas other than decimal commas. */
+function splitPartialLevels(text: string): string[] {
+  return text
+    .split(/[\s;]|,(?=\s|$)/)
+    .filter((token) => token !== '')
+    .flatMap((token) => (parseDecimal(token) === undefined ? token.split(',') : [token]));
+}
+
 function readOscillator(
   element: XmlElement | undefined,
   oscillator: (typeof PARAMETERS.osc)[number],
@@ -35,7 +43,7 @@ function readOscillator(
 
   const [partialsElement] = getChildren(element, 'partials');
   if (!partialsElement) return;
-  const levelTexts: string[] = getText(partialsElement).match(/\S+/g) ?? [];
+  const levelTexts = splitPartialLevels(getText(partialsElement));
   oscillator.partials.forEach((parameter, index) => {
     const text = levelTexts[index] ?? '0';
     output.values[parameter.address] = parseParameterText(parameter, text, output.warnings);

@@ -10,9 +10,6 @@ export interface XmlElement {
 
 export const ATTRIBUTE_PREFIX = '@_';
 
-const KNOWN_ELEMENT_PATTERN =
-  /^(preset|name|category|patch|osc|partials|env|noise|lfo|delay|route)$/i;
-
 const REASONS_BY_VALIDATOR_CODE: Record<string, string> = {
   InvalidAttr: 'A setting is mistyped or repeated. Each one looks like level="0.8".',
   InvalidChar: 'An & can’t stand alone. Write it as &amp;.',
@@ -28,8 +25,6 @@ const parser = new XMLParser({
   htmlEntities: true,
   alwaysCreateTextNode: true,
   jPath: false,
-  // Returning false discards the element, which keeps a large file's tree small.
-  updateTag: (name) => KNOWN_ELEMENT_PATTERN.test(name),
   isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
 });
 
@@ -52,8 +47,22 @@ export function getText(element: XmlElement | undefined): string {
   return getString(element, '#text') ?? '';
 }
 
+/** In lower case. */
+export function listAttributeNames(element: XmlElement): string[] {
+  return Object.keys(element)
+    .filter((key) => key.startsWith(ATTRIBUTE_PREFIX))
+    .map((key) => key.slice(ATTRIBUTE_PREFIX.length).toLowerCase());
+}
+
+/** The child elements, grouped by their lower-case name. */
+export function listChildGroups(element: XmlElement): { name: string; children: XmlElement[] }[] {
+  return Object.entries(element).flatMap(([key, value]) =>
+    Array.isArray(value) ? [{ name: key.toLowerCase(), children: value }] : [],
+  );
+}
+
 /** Returns the `<preset>` element of `text`. Throws `InvalidPresetError`. */
-export function parsePresetElement(text: string): XmlElement | undefined {
+export function parsePresetElement(text: string): XmlElement {
   const { xml, firstLine } = extractPresetXml(text);
   // The parser alone accepts mismatched and unclosed tags.
   const validation = XMLValidator.validate(xml);
@@ -63,7 +72,7 @@ export function parsePresetElement(text: string): XmlElement | undefined {
     throw new InvalidPresetError(firstLine + line - 1, reason);
   }
   try {
-    return getChildren(parser.parse(xml), 'preset')[0];
+    return getChildren(parser.parse(xml), 'preset')[0] ?? {};
   } catch {
     throw new InvalidPresetError(firstLine, 'Its tags are damaged or nested too deeply.');
   }
