@@ -42,12 +42,16 @@ function setOrRemove(storage: KeyValueStorage, key: string, json: string | undef
   else storage.set(key, json);
 }
 
-/** Reads a preset, and restores it from its backup if its record is missing. Never throws. */
+/**
+ * Reads a preset, and restores it from its backup if its record is missing or older. MMKV appends
+ * each write to its file, so repairing that file can bring back an earlier value. Never throws.
+ */
 export function readOrRestorePreset(storage: StorageService, id: string): ReadResult<UserPreset> {
-  const result = readPresetRecord(storage.presets, id);
-  if (result.status !== 'missing') return result;
+  const record = readPresetRecord(storage.presets, id);
+  if (record.status === 'unreadable') return record;
 
   const backup = readPresetRecord(storage.presetBackups, id);
+  if (record.data && record.data.updatedAt >= (backup.data?.updatedAt ?? '')) return record;
   if (backup.status === 'valid') {
     try {
       storage.presets.set(getPresetKey(id), serializeRecord(PRESET_FORMAT, backup.data));

@@ -132,6 +132,21 @@ describe('backups', () => {
     expect(storage.presets.getAllKeys()).toContain(`preset.${presetA.id}`);
   });
 
+  test('a record that the storage rolled back is restored', () => {
+    const earlierJson = storage.presets.getString(`preset.${presetB.id}`);
+    const renamedPreset = openRepository(storage).updatePreset(presetB.id, { name: 'Renamed' });
+
+    storage.presets.set(`preset.${presetB.id}`, earlierJson);
+
+    expect(readStoredPresets(storage)).toEqual([presetA, presetC, renamedPreset]);
+  });
+
+  test('a damaged backup does not affect a valid record', () => {
+    storage.presetBackups.set(`preset.${presetB.id}`, '{');
+
+    expect(openRepository(storage).readPreset(presetB.id)).toEqual(presetB);
+  });
+
   test('a deleted preset is not restored', () => {
     openRepository(storage).deletePreset(presetB.id);
 
