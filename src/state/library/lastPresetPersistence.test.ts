@@ -1,3 +1,4 @@
+import { PARAMETERS } from '@/src/patch/parameterTable';
 import { createFakeEngine } from '@/test/fakeEngine';
 import { createFakeServices } from '@/test/fakeServices';
 import { launchLibrary } from '@/test/presets/support/launchLibrary';
@@ -51,6 +52,17 @@ test('a relaunch restores unsaved edits as unsaved', () => {
     presetName: 'Glass Choir',
     hasUnsavedChanges: true,
   });
+});
+
+test('edits without a pause are stored within 10 seconds', () => {
+  const { setParameter } = launchLibrary({ storage }).getPatchState();
+
+  for (let step = 0; step < 100; step++) {
+    setParameter(PARAMETERS.masterLevel.address, step / 100);
+    jest.advanceTimersByTime(100);
+  }
+
+  expect(launchLibrary({ storage }).getMasterLevel()).toBe(0.99);
 });
 
 test('undoing back to the saved patch removes the draft', () => {

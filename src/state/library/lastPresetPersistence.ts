@@ -9,6 +9,8 @@ import { findPreset } from './presetLookup';
 
 /** A drag changes the patch on every frame, so the draft is written once edits pause. */
 const DRAFT_DEBOUNCE_MS = 400;
+/** A sequencer that drives a learned controller never pauses. */
+const MAX_DRAFT_DELAY_MS = 10_000;
 
 /** Loads the draft, or else the last preset, or else factory program 0. */
 export function restoreLastPreset(context: ActionContext): void {
@@ -35,12 +37,14 @@ export function restoreLastPreset(context: ActionContext): void {
 export function persistLastPreset(dependencies: LibraryDependencies): () => void {
   const { services, patchStore, toastStore } = dependencies;
   const repository = createLastPresetRepository(services.storage.preferences);
-  let pendingWrite: ReturnType<typeof setTimeout> | undefined;
+  let debounceTimeout: ReturnType<typeof setTimeout> | undefined;
+  let maxDelayTimeout: ReturnType<typeof setTimeout> | undefined;
   let hasReportedFailure = false;
 
   function writeLastPreset(): void {
-    clearTimeout(pendingWrite);
-    pendingWrite = undefined;
+    clearTimeout(debounceTimeout);
+    clearTimeout(maxDelayTimeout);
+    maxDelayTimeout = undefined;
     const state = patchStore.getState();
     const draft = selectHasUnsavedChanges(state) ? getLivePatch(dependencies) : undefined;
     try {
@@ -58,13 +62,14 @@ export function persistLastPreset(dependencies: LibraryDependencies): () => void
     if (state.savedValues !== previousState.savedValues) {
       writeLastPreset();
     } else if (state.patch !== previousState.patch) {
-      clearTimeout(pendingWrite);
-      pendingWrite = setTimeout(writeLastPreset, DRAFT_DEBOUNCE_MS);
+      clearTimeout(debounceTimeout);
+      debounceTimeout = setTimeout(writeLastPreset, DRAFT_DEBOUNCE_MS);
+      maxDelayTimeout ??= setTimeout(writeLastPreset, MAX_DRAFT_DELAY_MS);
     }
   });
 
   return () => {
     unsubscribe();
-    if (pendingWrite !== undefined) writeLastPreset();
+    if (maxDelayTimeout !== undefined) writeLastPreset();
   };
 }

@@ -57,7 +57,7 @@ export interface BrowseActions {
   closeImport(): void;
 }
 
-/** Each asks before it discards unsaved changes. */
+/** Each asks before it discards unsaved changes, and does nothing under any other dialog. */
 export interface LoadActions {
   loadPreset(presetId: string): void;
   /** Steps through the list that the browser shows. */

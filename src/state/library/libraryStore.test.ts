@@ -53,6 +53,15 @@ describe('saving', () => {
     expect(app.engine.getPatch()).toMatchObject({ presetName: 'Renamed', hasUnsavedChanges: true });
   });
 
+  test('an import does not replace an open Save As dialog', () => {
+    app.setMasterLevel(0.123);
+    app.getLibrary().openDialog({ kind: 'saveAs' });
+
+    app.getLibrary().saveImportedPreset({ name: 'Incoming', patch: INIT_PATCH });
+
+    expect(app.getLibrary().dialog).toEqual({ kind: 'saveAs' });
+  });
+
   test('a failed delete keeps the preset loaded and shows an error', () => {
     failStorageMethod(app.storage.presets, 'remove');
 
@@ -79,6 +88,24 @@ describe('another process', () => {
     app.getLibrary().savePreset();
 
     expect(app.getLibrary().dialog).toEqual({ kind: 'saveAs' });
+  });
+
+  test('Save becomes Save As, and keeps its version, if it overwrote the loaded preset', () => {
+    openRepository(app.storage).updatePreset(loadedPreset.id, { patch: INIT_PATCH });
+
+    app.getLibrary().savePreset();
+
+    expect(app.getLibrary().dialog).toEqual({ kind: 'saveAs' });
+    expect(app.getToast().message).toMatch('changed or deleted elsewhere');
+    expect(openRepository(app.storage).readPreset(loadedPreset.id).patch).toEqual(INIT_PATCH);
+  });
+
+  test('Save still overwrites the loaded preset if it only renamed it', () => {
+    openRepository(app.storage).updatePreset(loadedPreset.id, { name: 'Renamed' });
+
+    app.getLibrary().savePreset();
+
+    expect(app.getToast().message).toBe('Saved “Renamed”');
   });
 
   test('the sound stays and becomes unsaved if it overwrote the loaded preset', () => {

@@ -11,16 +11,19 @@ import { findPresetOrReport } from './presetLookup';
 export function createLoadActions(context: ActionContext): LoadActions {
   const { patchStore, get } = context;
 
-  function confirmDiscard(onDiscard: () => void): void {
+  function requestLoad(load: () => void): void {
+    const { dialog } = get();
+    // A program change or an incoming file must not replace a typed name, or the sound being saved.
+    if (dialog && dialog.kind !== 'discard') return;
     if (selectHasUnsavedChanges(patchStore.getState())) {
-      get().openDialog({ kind: 'discard', onDiscard });
+      get().openDialog({ kind: 'discard', onDiscard: load });
     } else {
-      onDiscard();
+      load();
     }
   }
 
   function loadPreset(presetId: string): void {
-    confirmDiscard(() => {
+    requestLoad(() => {
       const preset = findPresetOrReport(context, presetId);
       if (preset) applyPreset(context, preset);
     });
@@ -45,13 +48,10 @@ export function createLoadActions(context: ActionContext): LoadActions {
     },
 
     loadProgram(program) {
-      const { dialog } = get();
-      // A MIDI message must not replace a dialog that holds typed text, or the sound being saved.
-      if (dialog && dialog.kind !== 'discard') return;
       const preset = FACTORY_PRESETS.find((factoryPreset) => factoryPreset.program === program);
       if (preset) loadPreset(preset.id);
     },
 
-    loadInitPatch: () => confirmDiscard(() => applyInitPatch(context)),
+    loadInitPatch: () => requestLoad(() => applyInitPatch(context)),
   };
 }

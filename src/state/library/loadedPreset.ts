@@ -35,6 +35,13 @@ function compactRouteSlots(values: ParameterValues): ParameterValues {
   return flattenPatch(unflattenPatch({ values, routeIds: [] }, () => '')).values;
 }
 
+/** Makes the live patch an unsaved one that belongs to no preset, so that Save becomes Save As. */
+function detachLivePatch({ patchStore, set }: ActionContext): void {
+  const { presetId, updatePresetReference } = patchStore.getState();
+  if (presetId !== '') updatePresetReference({ presetId: '', savedValues: null });
+  set({ loadedPresetOrigin: undefined });
+}
+
 /**
  * Updates the loaded preset's name and unsaved state from storage, where any process may have
  * renamed, overwritten or deleted it. The sound does not change.
@@ -42,14 +49,20 @@ function compactRouteSlots(values: ParameterValues): ParameterValues {
 export function synchronizeLoadedPreset(context: ActionContext): void {
   const { presetId, savedValues, updatePresetReference } = context.patchStore.getState();
   const preset = findPreset(context, presetId);
-  context.set({ loadedPresetOrigin: preset && { tab: preset.tab, category: preset.category } });
-  if (presetId === '') return;
   if (!preset) {
-    updatePresetReference({ presetId: '', savedValues: null });
+    detachLivePatch(context);
     return;
   }
+
   const storedValues = flattenPatch(preset.patch).values;
   const isUnchanged = savedValues && areValuesEqual(compactRouteSlots(savedValues), storedValues);
+  const wasOverwritten = preset.tab === 'user' && savedValues !== null && !isUnchanged;
+  if (wasOverwritten) {
+    detachLivePatch(context);
+    return;
+  }
+
+  context.set({ loadedPresetOrigin: { tab: preset.tab, category: preset.category } });
   updatePresetReference({
     presetName: preset.name,
     savedValues: isUnchanged ? savedValues : storedValues,

@@ -7,6 +7,7 @@ import { getLivePatch } from './loadedPreset';
 import { findPresetOrReport } from './presetLookup';
 
 export const SAVE_FAILURE_MESSAGE = 'Couldn’t save the preset. Free up storage and try again.';
+const CONFLICT_MESSAGE = 'This preset was changed or deleted elsewhere. Save yours as a new one.';
 
 export function createWriteActions(context: ActionContext): WriteActions {
   const { services, patchStore, toastStore, presetRepository, get, set } = context;
@@ -27,6 +28,10 @@ export function createWriteActions(context: ActionContext): WriteActions {
     }
   }
 
+  function isUserPresetLoaded(): boolean {
+    return get().loadedPresetOrigin?.tab === 'user';
+  }
+
   function markLivePatchSaved({ id, name }: UserPreset): void {
     const { patch, updatePresetReference } = patchStore.getState();
     updatePresetReference({ presetId: id, presetName: name, savedValues: patch.values });
@@ -38,8 +43,10 @@ export function createWriteActions(context: ActionContext): WriteActions {
 
   return {
     savePreset() {
+      const wasUserPresetLoaded = isUserPresetLoaded();
       get().refreshLoadedPreset();
-      if (get().loadedPresetOrigin?.tab !== 'user') {
+      if (!isUserPresetLoaded()) {
+        if (wasUserPresetLoaded) showToast('info', CONFLICT_MESSAGE);
         get().openDialog({ kind: 'saveAs' });
         return;
       }
