@@ -97,14 +97,37 @@ describe('the import sheet', () => {
     expect(screen.getByText('Couldn’t read that file.')).toBeOnTheScreen();
   });
 
-  test('an oversized file is rejected, and leaves no earlier text to save', async () => {
-    typeText('Preset XML', SAMPLE_XML);
+  test('an oversized file is rejected, and leaves no earlier file to save', async () => {
+    services.files.pickFile.mockResolvedValue(SAMPLE_FILE);
+    await tapAsyncButton('Choose file');
     services.files.pickFile.mockResolvedValue({ ...SAMPLE_FILE, byteCount: 262_145 });
 
     await tapAsyncButton('Choose file');
 
     expect(screen.getByText(/larger than 256 KB/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('a rejected file keeps typed text', async () => {
+    typeText('Preset XML', '<preset>');
+    services.files.pickFile.mockResolvedValue({ ...SAMPLE_FILE, byteCount: 262_145 });
+
+    await tapAsyncButton('Choose file');
+
+    expect(screen.getByLabelText('Preset XML').props.value).toBe('<preset>');
+  });
+
+  test.each([
+    ['Cancel', '<preset>'],
+    ['Replace', SAMPLE_XML],
+  ])('pasting over typed text asks first, and follows %s', async (buttonName, expectedText) => {
+    typeText('Preset XML', '<preset>');
+    await services.clipboard.writeText(SAMPLE_XML);
+
+    await tapAsyncButton('Paste XML');
+    tapButton(buttonName);
+
+    expect(screen.getByLabelText('Preset XML').props.value).toBe(expectedText);
   });
 
   test('a blank name is refused', () => {
@@ -172,6 +195,16 @@ describe('a file from Files or AirDrop', () => {
     act(() => router.navigate(redirectSystemPath({ path: FILE_URI })));
 
     await expectFileInSheet();
+  });
+
+  test('it asks before it replaces typed text', async () => {
+    renderApp({ services, size: PHONE_SIZE });
+    openImportSheet();
+    typeText('Preset XML', '<preset>');
+
+    await act(async () => router.navigate(redirectSystemPath({ path: FILE_URI })));
+
+    expect(screen.getByText('Replace this import?')).toBeOnTheScreen();
   });
 
   test('a link that is not a file is not redirected', () => {

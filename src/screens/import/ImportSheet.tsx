@@ -25,7 +25,7 @@ export function ImportSheet({ request }: { request: ImportRequest }) {
   const { isShort } = useLayout();
   const closeImport = useLibraryStore((state) => state.closeImport);
   const form = useImportForm(request);
-  const { imported, readFailure, parseFailure } = form;
+  const { imported, readFailure, parseFailure, pendingText } = form;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [focusedFieldOffset, setFocusedFieldOffset] = useState<number>();
 
@@ -46,7 +46,7 @@ export function ImportSheet({ request }: { request: ImportRequest }) {
         action={saveButton}
         maxWidth={MAX_WIDTH}
         canSwipeToDismiss={!form.hasTypedText}
-        isCovered={isConfirmingDiscard}
+        isCovered={isConfirmingDiscard || pendingText !== undefined}
         focusedFieldOffset={focusedFieldOffset}
         onDismiss={form.hasTypedText ? () => setIsConfirmingDiscard(true) : closeImport}
       >
@@ -129,6 +129,15 @@ export function ImportSheet({ request }: { request: ImportRequest }) {
           confirmLabel="Discard"
           onConfirm={closeImport}
           onDismiss={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+      {pendingText !== undefined && (
+        <ConfirmationDialog
+          title="Replace this import?"
+          message="What you typed here hasn’t been saved."
+          confirmLabel="Replace"
+          onConfirm={() => form.replaceText(pendingText)}
+          onDismiss={form.clearPendingText}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
+import { useStableCallback } from '@/src/components/useStableCallback';
 import {
   checkPresetSize,
   importPreset,
@@ -54,12 +55,15 @@ export function useImportForm(request: ImportRequest) {
   const [editedName, setEditedName] = useState<string>();
   const [nameError, setNameError] = useState<string>();
   const [readFailure, setReadFailure] = useState<ImportFailure>();
+  /** Text from the clipboard or a file that replaces typed text once the user confirms. */
+  const [pendingText, setPendingText] = useState<string>();
 
   const { imported, parseFailure } = useMemo(
     () => parseText(xml.text, system.createUuid),
     [xml.text, system],
   );
   const name = editedName ?? imported?.preset.name ?? '';
+  const hasTypedText = xml.text !== '' && (xml.isEdited || editedName !== undefined);
 
   function replaceText(text: string) {
     setXml({ text, isEdited: false });
@@ -68,15 +72,21 @@ export function useImportForm(request: ImportRequest) {
     setReadFailure(undefined);
   }
 
-  function reportReadError(error: unknown, fallback: ImportFailure) {
+  // These two run after a read has completed, so they need the latest `hasTypedText`.
+  const receiveText = useStableCallback((text: string) => {
+    if (hasTypedText) setPendingText(text);
+    else replaceText(text);
+  });
+
+  const reportReadError = useStableCallback((error: unknown, fallback: ImportFailure) => {
     if (error instanceof InvalidPresetError) {
-      // Otherwise Save would stay enabled for the previous text.
-      replaceText('');
+      // Otherwise Save would stay enabled for the previous file.
+      if (!hasTypedText) replaceText('');
       setReadFailure(describeInvalidPreset(error));
     } else {
       setReadFailure(fallback);
     }
-  }
+  });
 
   async function pasteText() {
     try {
@@ -84,7 +94,7 @@ export function useImportForm(request: ImportRequest) {
       // Laying out an oversized text in the text area would block the interface.
       checkPresetSize(text.length);
       if (text.trim() === '') setReadFailure(EMPTY_CLIPBOARD);
-      else replaceText(text);
+      else receiveText(text);
     } catch (error) {
       reportReadError(error, EMPTY_CLIPBOARD);
     }
@@ -92,7 +102,7 @@ export function useImportForm(request: ImportRequest) {
 
   function loadFile(pendingFile: Promise<ReadableFile | null>) {
     pendingFile
-      .then(async (file) => file && replaceText(await readPresetFile(file)))
+      .then(async (file) => file && receiveText(await readPresetFile(file)))
       .catch((error: unknown) => reportReadError(error, UNREADABLE_FILE));
   }
 
@@ -116,7 +126,10 @@ export function useImportForm(request: ImportRequest) {
     imported,
     readFailure,
     parseFailure,
-    hasTypedText: xml.text !== '' && (xml.isEdited || editedName !== undefined),
+    hasTypedText,
+    pendingText,
+    clearPendingText: () => setPendingText(undefined),
+    replaceText,
     editText(text: string) {
       setXml({ text, isEdited: true });
       setReadFailure(undefined);
