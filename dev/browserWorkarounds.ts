@@ -5,13 +5,6 @@ export function applyBrowserWorkarounds(): void {
   // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
-  const style = document.createElement('style');
-  style.textContent = `
-    #root { user-select: none; -webkit-user-select: none; -webkit-tap-highlight-color: transparent; }
-    input:focus, textarea:focus { outline: none; }
-  `;
-  document.head.append(style);
-
   // A long touch on a key or a knob would open the context menu and cancel the touch.
   window.addEventListener('contextmenu', (event) => {
     if (event.pointerType === 'touch') event.preventDefault();

@@ -104,7 +104,7 @@
 }
 
 /* react-native-web draws a Material switch: a track, a thumb and an input. Give it the iOS shape. */
-div:has(> input[role='switch']) {
+[role='switch'] [aria-hidden] > div {
   box-sizing: border-box;
   width: 51px !important;
   height: 31px !important;
@@ -113,11 +113,11 @@ div:has(> input[role='switch']) {
   background: rgb(120 120 128 / 28%);
 }
 
-div:has(> input[role='switch']) > * {
+[role='switch'] [aria-hidden] > div > * {
   display: none;
 }
 
-div:has(> input[role='switch'])::after {
+[role='switch'] [aria-hidden] > div::after {
   content: '';
   width: 27px;
   height: 27px;
@@ -127,10 +127,22 @@ div:has(> input[role='switch'])::after {
   transition: translate 180ms;
 }
 
-div:has(> input[role='switch']:checked) {
+[role='switch'][aria-checked='true'] [aria-hidden] > div {
   background: #34c759;
 }
 
-div:has(> input[role='switch']:checked)::after {
+[role='switch'][aria-checked='true'] [aria-hidden] > div::after {
   translate: 20px;
+}
+
+/* A device selects no text on a drag and draws no focus ring. */
+#root {
+  user-select: none;
+  -webkit-user-select: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+input:focus,
+textarea:focus {
+  outline: none;
 }

@@ -1,6 +1,6 @@
+import { memo } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import type { NumberRange } from '@/src/patch/routes';
 import { useColors, type TintName } from '@/src/theme/colors';
 
 import { createPolylinePath, formatPoint, type Point } from './svgPaths';
@@ -16,7 +16,8 @@ export interface KnobDialProps {
   position: number;
   /** The value arc starts at the center. */
   isBipolar: boolean;
-  modulationPositions?: NumberRange;
+  /** The ends of the modulation arc; empty for none. */
+  modulationPositions: readonly number[];
   tintName: TintName;
   scale?: number;
 }
@@ -26,7 +27,7 @@ function getDialPoint(position: number, radius: number): Point {
   return [radius * Math.sin(angle), -radius * Math.cos(angle)];
 }
 
-function createArcPath(positions: NumberRange, radius: number): string {
+function createArcPath(positions: readonly number[], radius: number): string {
   const start = Math.min(...positions);
   // A minimal length leaves a round dot where an arc would be empty.
   const end = Math.max(...positions, start + 0.002);
@@ -37,7 +38,15 @@ function createArcPath(positions: NumberRange, radius: number): string {
   return `M${startPoint}A${radius} ${radius} 0 ${largeArcFlag} 1 ${endPoint}`;
 }
 
-const TRACK_PATH = createArcPath([0, 1], ARC_RADIUS);
+const DialTrack = memo(function DialTrack() {
+  const colors = useColors();
+  return (
+    <>
+      <Circle r={14.5} fill={colors.knobFace} stroke={colors.knobBorder} />
+      <Path d={createArcPath([0, 1], ARC_RADIUS)} stroke={colors.track} strokeWidth={3.5} />
+    </>
+  );
+});
 
 export function KnobDial({
   position,
@@ -56,8 +65,7 @@ export function KnobDial({
       fill="none"
       strokeLinecap="round"
     >
-      <Circle r={14.5} fill={colors.knobFace} stroke={colors.knobBorder} />
-      <Path d={TRACK_PATH} stroke={colors.track} strokeWidth={3.5} />
+      <DialTrack />
       <Path
         d={createArcPath([isBipolar ? 0.5 : 0, position], ARC_RADIUS)}
         stroke={colors.tints[tintName].solid}
@@ -68,7 +76,7 @@ export function KnobDial({
         stroke={colors.text}
         strokeWidth={2.25}
       />
-      {modulationPositions && (
+      {modulationPositions.length > 0 && (
         <Path
           testID="modulation-arc"
           d={createArcPath(modulationPositions, MODULATION_RADIUS)}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
 import type { Size } from '@/src/layout/layout';
@@ -33,23 +34,48 @@ function createBarsPath(levels: readonly number[], { width, height }: Size): str
     .join('');
 }
 
+function Bars({
+  size,
+  levels,
+  color,
+  isSegmented,
+}: Omit<PartialBarsProps, 'tint'> & { color: string }) {
+  const stepHeight = size.height / MAX_LOFI_STEP;
+  const segmentHeight = stepHeight * SEGMENT_HEIGHT_RATIO;
+  return (
+    <Path
+      d={createBarsPath(levels, size)}
+      fill="none"
+      stroke={color}
+      strokeWidth={(BAR_WIDTH_RATIO * size.width) / levels.length}
+      // On iOS, an undefined value keeps the previous dash pattern.
+      strokeDasharray={isSegmented ? [segmentHeight, stepHeight - segmentHeight] : []}
+    />
+  );
+}
+
+interface UnlitBarsProps extends Size {
+  barCount: number;
+  color: string;
+  isSegmented: boolean;
+}
+
+const UnlitBars = memo(function UnlitBars({
+  width,
+  height,
+  barCount,
+  ...barProps
+}: UnlitBarsProps) {
+  return <Bars size={{ width, height }} levels={Array(barCount).fill(1)} {...barProps} />;
+});
+
 /** One bar per level, as two SVG paths inside a `Graph`. */
 export function PartialBars({ size, levels, tint, isSegmented }: PartialBarsProps) {
-  const stepHeight = size.height / MAX_LOFI_STEP;
-  const strokeProps = {
-    fill: 'none',
-    strokeWidth: (BAR_WIDTH_RATIO * size.width) / levels.length,
-    // On iOS, an undefined value keeps the previous dash pattern.
-    strokeDasharray: isSegmented
-      ? [stepHeight * SEGMENT_HEIGHT_RATIO, stepHeight * (1 - SEGMENT_HEIGHT_RATIO)]
-      : [],
-  };
-  const fullLevels = levels.map(() => 1);
   const soundingLevels = isSegmented ? levels.map(quantizeLofiLevel) : levels;
   return (
     <>
-      <Path d={createBarsPath(fullLevels, size)} stroke={tint.faint} {...strokeProps} />
-      <Path d={createBarsPath(soundingLevels, size)} stroke={tint.solid} {...strokeProps} />
+      <UnlitBars {...size} barCount={levels.length} color={tint.faint} isSegmented={isSegmented} />
+      <Bars size={size} levels={soundingLevels} color={tint.solid} isSegmented={isSegmented} />
     </>
   );
 }

@@ -27,7 +27,9 @@ export function getParameterValue(values: ParameterValues, parameter: Parameter)
 }
 
 export function areValuesEqual(first: ParameterValues, second: ParameterValues): boolean {
-  return first.every((value, address) => value === second[address]);
+  return (
+    first.length === second.length && first.every((value, address) => value === second[address])
+  );
 }
 
 const { routes: ROUTE_SLOTS, ...FIXED_PARAMETERS } = PARAMETERS;

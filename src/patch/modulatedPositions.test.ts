@@ -10,7 +10,7 @@ function getPositions(parameter, ...routeTuples) {
     amount,
   }));
   const { values } = flattenPatch({ ...INIT_PATCH, routes });
-  return getModulatedPositions(values, parameter, 120)?.map((position) =>
+  return getModulatedPositions(values, parameter, 120).map((position) =>
     Number(position.toFixed(6)),
   );
 }
@@ -18,7 +18,7 @@ function getPositions(parameter, ...routeTuples) {
 const { level, fine, coarse } = PARAMETERS.osc[0];
 
 test('a knob that no route targets has no range', () => {
-  expect(getPositions(level, ['lfo1', 'osc2Level', 0.1])).toBeUndefined();
+  expect(getPositions(level, ['lfo1', 'osc2Level', 0.1])).toEqual([]);
 });
 
 test('an LFO spreads the range to both sides of the value', () => {
@@ -40,7 +40,7 @@ test('a vibrato of 18 cents shows on the Fine knob', () => {
 });
 
 test('a vibrato below one semitone does not show on the Coarse knob', () => {
-  expect(getPositions(coarse, ['lfo1', 'osc1Pitch', 0.015])).toBeUndefined();
+  expect(getPositions(coarse, ['lfo1', 'osc1Pitch', 0.015])).toEqual([]);
 });
 
 test('2 Hz added to a quarter-note LFO at 120 BPM reaches the eighth note', () => {

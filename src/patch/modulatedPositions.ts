@@ -3,7 +3,7 @@ import { DIVISION_WHOLE_NOTES, getSyncedDelayTimeMs, getSyncPeriodSeconds } from
 import { getOption, type Parameter } from './parameter';
 import { PARAMETERS } from './parameterTable';
 import { DIVISIONS, type Division, type ModDestination } from './patch';
-import { getModulationOffsets, type NumberRange } from './routes';
+import { getModulationOffsets } from './routes';
 import { convertValueToPosition } from './taper';
 
 /** Returns the knob value that `value` reaches with `offset`, which is in the destination's unit. */
@@ -63,14 +63,14 @@ const MODULATED_PARAMETERS = new Map<Parameter, [ModDestination, OffsetFunction]
   [PARAMETERS.masterLevel, ['master', addOffset]],
 ]);
 
-/** The knob positions between which routes move `parameter`, or undefined if they do not move it. */
+/** The two knob positions between which routes move `parameter`; none if they do not move it. */
 export function getModulatedPositions(
   values: ParameterValues,
   parameter: Parameter,
   tempoBpm: number,
-): NumberRange | undefined {
+): number[] {
   const modulation = MODULATED_PARAMETERS.get(parameter);
-  if (!modulation) return undefined;
+  if (!modulation) return [];
 
   const [destination, applyOffset] = modulation;
   const value = getParameterValue(values, parameter);
@@ -78,7 +78,5 @@ export function getModulatedPositions(
     convertValueToPosition(parameter, applyOffset(value, offset, tempoBpm));
   const [minOffset, maxOffset] = getModulationOffsets(values, destination);
   const positions = [getPosition(minOffset), getPosition(maxOffset)] as const;
-  return positions[0] === positions[1]
-    ? undefined
-    : [Math.min(...positions), Math.max(...positions)];
+  return positions[0] === positions[1] ? [] : [Math.min(...positions), Math.max(...positions)];
 }

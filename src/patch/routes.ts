@@ -8,12 +8,21 @@ export interface SlottedRoute extends Omit<ModRoute, 'id'> {
   slotIndex: number;
 }
 
-export type NumberRange = readonly [min: number, max: number];
+type NumberRange = readonly [min: number, max: number];
 
 const BIPOLAR_SOURCES: readonly ModSource[] = ['lfo1', 'lfo2', 'keyTrack'];
 
+/** Every modulated knob lists the routes after each edit. */
+const routesByValues = new WeakMap<ParameterValues, readonly SlottedRoute[]>();
+
 /** The routes in the enabled slots, in slot order. */
-export function listRoutes(values: ParameterValues): SlottedRoute[] {
+export function listRoutes(values: ParameterValues): readonly SlottedRoute[] {
+  const routes = routesByValues.get(values) ?? decodeRoutes(values);
+  routesByValues.set(values, routes);
+  return routes;
+}
+
+function decodeRoutes(values: ParameterValues): SlottedRoute[] {
   const routes: SlottedRoute[] = [];
   PARAMETERS.routes.forEach((slot, slotIndex) => {
     if (getParameterValue(values, slot.enabled) === 0) return;

@@ -1,8 +1,7 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
-import { getParameterValue } from '@/src/patch/flatPatch';
+import { areValuesEqual, getParameterValue, type ParameterValues } from '@/src/patch/flatPatch';
 import {
   getOption,
   type ChoiceParameter,
@@ -23,11 +22,24 @@ export function useParameterValue(parameter: Parameter): number {
   return usePatchStore(({ patch }) => getParameterValue(patch.values, parameter));
 }
 
-export function useParameterValues(parameters: readonly Parameter[]): number[] {
-  return usePatchStore(
-    useShallow(({ patch }) =>
-      parameters.map((parameter) => getParameterValue(patch.values, parameter)),
-    ),
+/**
+ * Renders again only when an element of the selected list changes. Selectors run on every frame of
+ * a drag, where Zustand's `useShallow`, which converts arrays to maps, is too slow.
+ */
+export function usePatchNumbers(
+  selectNumbers: (values: ParameterValues) => readonly number[],
+): readonly number[] {
+  const numbersRef = useRef<readonly number[]>([]);
+  return usePatchStore(({ patch }) => {
+    const numbers = selectNumbers(patch.values);
+    if (!areValuesEqual(numbers, numbersRef.current)) numbersRef.current = numbers;
+    return numbersRef.current;
+  });
+}
+
+export function useParameterValues(parameters: readonly Parameter[]): readonly number[] {
+  return usePatchNumbers((values) =>
+    parameters.map((parameter) => getParameterValue(values, parameter)),
   );
 }
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '@/src/components/AppText';
 import { DoneButton } from '@/src/components/DoneButton';
@@ -10,7 +9,7 @@ import { useLayout } from '@/src/layout/LayoutContext';
 import { MAX_ROUTE_COUNT } from '@/src/patch/patch';
 import { createAddRouteEdit, findFreeSlotIndex, listUsedSlotIndices } from '@/src/patch/routeEdits';
 import { useServices } from '@/src/services/ServicesContext';
-import { usePatchStore } from '@/src/state/patchHooks';
+import { usePatchNumbers } from '@/src/state/patchHooks';
 import { useStores } from '@/src/state/StoresContext';
 import { useColors } from '@/src/theme/colors';
 import { SPACING } from '@/src/theme/metrics';
@@ -25,7 +24,7 @@ export function ModulationMatrix({ onDone }: { onDone?: () => void }) {
   const { isShort } = useLayout();
   const { system } = useServices();
   const { patchStore } = useStores();
-  const slotIndices = usePatchStore(useShallow(({ patch }) => listUsedSlotIndices(patch.values)));
+  const slotIndices = usePatchNumbers(listUsedSlotIndices);
   const [slotIndexToReveal, setSlotIndexToReveal] = useState<number | null>(null);
   const freeSlotIndex = findFreeSlotIndex(slotIndices);
   const isFull = freeSlotIndex === undefined;

@@ -8,7 +8,7 @@ import { useEditedOscillator } from './EditedOscillator';
 import { formatPartialLevel } from './partialText';
 
 /** The levels that the edited oscillator plays. */
-export function useSoundingLevels(): number[] {
+export function useSoundingLevels(): readonly number[] {
   const { parameters, partialCount, resolution } = useEditedOscillator();
   const levels = useParameterValues(parameters.partials.slice(0, partialCount));
   return resolution === 'lofi' ? levels.map(quantizeLofiLevel) : levels;

@@ -1,7 +1,10 @@
-import { useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
-import { Knob } from '@/src/components/Knob';
+import { getAdjustableProps } from '@/src/components/adjustableProps';
+import { KnobFace } from '@/src/components/KnobFace';
+import { useKnobGesture } from '@/src/components/useKnobGesture';
 import { useLayout } from '@/src/layout/LayoutContext';
 import { formatParameterValue } from '@/src/patch/formatValue';
 import { getModulatedPositions } from '@/src/patch/modulatedPositions';
@@ -11,7 +14,7 @@ import {
   type NumberParameter,
 } from '@/src/patch/parameter';
 import { convertValueToPosition } from '@/src/patch/taper';
-import { useParameterValue, usePatchStore, useTempoBpm } from '@/src/state/patchHooks';
+import { useParameterValue, usePatchNumbers, useTempoBpm } from '@/src/state/patchHooks';
 import type { TintName } from '@/src/theme/colors';
 
 import { ParameterEntryDialog } from './ParameterEntryDialog';
@@ -29,37 +32,65 @@ interface ParameterKnobProps {
   scale?: number;
 }
 
-export function ParameterKnob({
-  parameter,
-  label = parameter.label,
-  ...knobProps
-}: ParameterKnobProps) {
-  const value = useParameterValue(parameter);
-  const { width, height } = useLayout();
-  const isLargeLayout = width >= LARGE_LAYOUT.width && height >= LARGE_LAYOUT.height;
-  const tempoBpm = useTempoBpm();
-  const modulationPositions = usePatchStore(
-    useShallow(({ patch }) => getModulatedPositions(patch.values, parameter, tempoBpm)),
-  );
+/** Only the face subscribes to the value, since each render of the detector updates native gestures. */
+export const ParameterKnob = memo(function ParameterKnob(props: ParameterKnobProps) {
   const [isEntryOpen, setIsEntryOpen] = useState(false);
-  const editingProps = useKnobEditing(parameter, () => setIsEntryOpen(true));
+  const editing = useKnobEditing(props.parameter, () => setIsEntryOpen(true));
+  const gesture = useKnobGesture(editing.gestureCallbacks);
 
   return (
     <>
-      <Knob
-        label={label}
-        accessibilityLabel={getParameterName(parameter)}
-        valueText={formatParameterValue(parameter, value)}
-        position={convertValueToPosition(parameter, value)}
-        isBipolar={parameter.min < 0}
-        modulationPositions={modulationPositions}
-        scale={isLargeLayout ? LARGE_LAYOUT.dialScale : 1}
-        {...editingProps}
-        {...knobProps}
-      />
+      <GestureDetector gesture={gesture}>
+        <View style={styles.knob}>
+          <ParameterKnobFace {...props} editing={editing} />
+        </View>
+      </GestureDetector>
       {isEntryOpen && (
-        <ParameterEntryDialog parameter={parameter} onClose={() => setIsEntryOpen(false)} />
+        <ParameterEntryDialog parameter={props.parameter} onClose={() => setIsEntryOpen(false)} />
       )}
     </>
   );
+});
+
+function ParameterKnobFace({
+  parameter,
+  label = parameter.label,
+  editing: { dragMode, gestureCallbacks, onStep },
+  ...faceProps
+}: ParameterKnobProps & { editing: ReturnType<typeof useKnobEditing> }) {
+  const { width, height } = useLayout();
+  const isLargeLayout = width >= LARGE_LAYOUT.width && height >= LARGE_LAYOUT.height;
+  const tempoBpm = useTempoBpm();
+  const modulationPositions = usePatchNumbers((values) =>
+    getModulatedPositions(values, parameter, tempoBpm),
+  );
+  const value = useParameterValue(parameter);
+  const valueText = formatParameterValue(parameter, value);
+
+  return (
+    <KnobFace
+      label={label}
+      valueText={valueText}
+      dragMode={dragMode}
+      position={convertValueToPosition(parameter, value)}
+      isBipolar={parameter.min < 0}
+      modulationPositions={modulationPositions}
+      scale={isLargeLayout ? LARGE_LAYOUT.dialScale : 1}
+      accessibilityProps={getAdjustableProps({
+        label: getParameterName(parameter),
+        valueText,
+        onStep,
+        customActions: {
+          'Enter value': gestureCallbacks.onLongPress,
+          Reset: gestureCallbacks.onDoubleTap,
+        },
+      })}
+      {...faceProps}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  // The fixed basis keeps a row of knobs still while a value's text changes width.
+  knob: { flexGrow: 1, flexShrink: 1, width: 54 },
+});
