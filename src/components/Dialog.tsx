@@ -13,6 +13,8 @@ import { GlassSurface, isGlassAvailable } from './GlassSurface';
 interface DialogProps {
   title: string;
   message?: string;
+  /** A tap outside then only closes the keyboard, so that typed text is not lost. */
+  hasTextEntry?: boolean;
   onDismiss: () => void;
   /**
    * Rendered through a portal, which delivers prop changes one render late. Keep the state of a
@@ -22,7 +24,7 @@ interface DialogProps {
 }
 
 /** A modal card above the whole instrument. It is shown while mounted. */
-export function Dialog({ title, message, onDismiss, children }: DialogProps) {
+export function Dialog({ title, message, hasTextEntry = false, onDismiss, children }: DialogProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
 
@@ -40,7 +42,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps) {
       >
         <Backdrop
           color={isGlassAvailable() ? colors.glassBackdrop : colors.backdrop}
-          onDismiss={onDismiss}
+          onDismiss={hasTextEntry ? Keyboard.dismiss : onDismiss}
         />
         <KeyboardAvoidingView
           behavior="padding"

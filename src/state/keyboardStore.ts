@@ -10,8 +10,6 @@ import {
 } from '@/src/services/midiMessage';
 import type { MidiMessage, SynthEngine } from '@/src/services/SynthEngine';
 
-export { CONTROL_CHANGE_STATUS, MOD_WHEEL_CONTROLLER, PITCH_BEND_CENTER, PITCH_BEND_STATUS };
-
 /** What the keyboard strip shows. It outlives the strip, which can be collapsed. */
 export interface KeyboardState {
   /** The octave of the lowest key; middle C is in octave 4. */

@@ -6,6 +6,7 @@ import { connectPatchStore, createPatchStore } from './patchStore';
 import { connectStandaloneStores, createStandaloneStores } from './standalone/standaloneStores';
 import { connectTempoStore, createTempoStore } from './tempoStore';
 import { createToastStore } from './toastStore';
+import { createValueDialogStore } from './valueDialogStore';
 
 /** The state of one instrument. A host runs several in one JavaScript runtime. */
 export function createStores(services: Services) {
@@ -13,10 +14,19 @@ export function createStores(services: Services) {
   const tempoStore = createTempoStore(services.engine);
   const keyboardStore = createKeyboardStore(services.engine);
   const toastStore = createToastStore();
+  const valueDialogStore = createValueDialogStore();
   const libraryStore = createLibraryStore({ services, patchStore, toastStore });
   const standaloneStores =
     services.mode === 'standalone' ? createStandaloneStores(services, toastStore) : null;
-  return { patchStore, tempoStore, keyboardStore, toastStore, libraryStore, standaloneStores };
+  return {
+    patchStore,
+    tempoStore,
+    keyboardStore,
+    toastStore,
+    valueDialogStore,
+    libraryStore,
+    standaloneStores,
+  };
 }
 
 export type Stores = ReturnType<typeof createStores>;

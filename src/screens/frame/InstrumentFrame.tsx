@@ -12,6 +12,7 @@ import { useServices } from '@/src/services/ServicesContext';
 import { SPACING } from '@/src/theme/metrics';
 
 import { LayoutRoot } from './LayoutRoot';
+import { ValueDialogs } from './ValueDialogs';
 
 /** Below this height the keyboard and the panel do not both fit, so one replaces the other. */
 const MIN_HEIGHT_FOR_PANEL_AND_KEYBOARD = 350;
@@ -27,6 +28,7 @@ export function InstrumentFrame(props: InstrumentFrameProps) {
   return (
     <LayoutRoot>
       <FrameContent {...props} />
+      <ValueDialogs />
       <LibraryDialogs />
     </LayoutRoot>
   );

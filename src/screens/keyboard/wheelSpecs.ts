@@ -1,10 +1,10 @@
-import type { MidiMessage } from '@/src/services/SynthEngine';
 import {
   CONTROL_CHANGE_STATUS,
   MOD_WHEEL_CONTROLLER,
   PITCH_BEND_CENTER,
   PITCH_BEND_STATUS,
-} from '@/src/state/keyboardStore';
+} from '@/src/services/midiMessage';
+import type { MidiMessage } from '@/src/services/SynthEngine';
 
 const PITCH_BEND_RANGE_SEMITONES = 2;
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getAdjustableProps } from '@/src/components/adjustableProps';
@@ -13,7 +12,6 @@ import {
   stepAmount,
 } from '@/src/patch/routeEdits';
 import { formatRouteAmount, formatRouteEffect } from '@/src/patch/routeEffect';
-import { ParameterEntryDialog } from '@/src/screens/panel/controls/ParameterEntryDialog';
 import { useServices } from '@/src/services/ServicesContext';
 import {
   useEditGesture,
@@ -21,6 +19,7 @@ import {
   usePatchStore,
   useSelectedOption,
 } from '@/src/state/patchHooks';
+import { useStores } from '@/src/state/StoresContext';
 import { SPACING } from '@/src/theme/metrics';
 
 /** The slider distance of one VoiceOver swipe; the step buttons adjust finely. */
@@ -35,7 +34,7 @@ export function RouteAmount({ slot }: { slot: RouteSlotParameters }) {
   const amount = useParameterValue(slot.amount);
   const setParameter = usePatchStore((state) => state.setParameter);
   const editGesture = useEditGesture();
-  const [isEntryOpen, setIsEntryOpen] = useState(false);
+  const { openDialog } = useStores().valueDialogStore.getState();
 
   const name = getParameterName(slot.amount);
   const position = convertAmountToPosition(amount);
@@ -90,7 +89,7 @@ export function RouteAmount({ slot }: { slot: RouteSlotParameters }) {
         onStep={handleStep}
         entryButton={{
           accessibilityLabel: `${name}: ${amountText}`,
-          onTap: () => setIsEntryOpen(true),
+          onTap: () => openDialog({ kind: 'parameter', parameter: slot.amount }),
         }}
         tintName="modulation"
         style={styles.stepper}
@@ -102,9 +101,6 @@ export function RouteAmount({ slot }: { slot: RouteSlotParameters }) {
           {effectText}
         </AppText>
       </ValueStepper>
-      {isEntryOpen && (
-        <ParameterEntryDialog parameter={slot.amount} onClose={() => setIsEntryOpen(false)} />
-      )}
     </View>
   );
 }

@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { ValueStepper } from '@/src/components/ValueStepper';
 import { formatNumber } from '@/src/patch/formatValue';
 import { getLofiStep, MAX_LOFI_STEP } from '@/src/patch/formulas';
-import { ParameterEntryDialog } from '@/src/screens/panel/controls/ParameterEntryDialog';
 import { useServices } from '@/src/services/ServicesContext';
+import { useStores } from '@/src/state/StoresContext';
 import { useColors } from '@/src/theme/colors';
 import { SPACING } from '@/src/theme/metrics';
 
@@ -59,43 +58,38 @@ export function SelectionStepper({ style }: StepperProps) {
 export function LevelStepper({ isLarge = false, style }: StepperProps & { isLarge?: boolean }) {
   const isLofi = useEditedOscillator().resolution === 'lofi';
   const { parameter, level, levelText, stepLevel } = usePartial(useSelectedPartialIndex());
-  const [isEntryOpen, setIsEntryOpen] = useState(false);
+  const { openDialog } = useStores().valueDialogStore.getState();
 
   return (
-    <>
-      <ValueStepper
-        decrementButton={{
-          accessibilityLabel: 'Decrease level',
-          icon: 'minus',
-          isDisabled: level === parameter.min,
-        }}
-        incrementButton={{
-          accessibilityLabel: 'Increase level',
-          icon: 'plus',
-          isDisabled: level === parameter.max,
-        }}
-        onStep={stepLevel}
-        entryButton={{
-          accessibilityLabel: `${parameter.label} level: ${levelText}`,
-          onTap: () => setIsEntryOpen(true),
-        }}
-        style={[isLarge && styles.largeStepper, style]}
-      >
-        <View style={styles.readout}>
-          <AppText variant={isLarge ? 'readout' : 'sectionTitle'} isNumeric>
-            {isLofi ? getLofiStep(level) : formatNumber('percent', level)}
+    <ValueStepper
+      decrementButton={{
+        accessibilityLabel: 'Decrease level',
+        icon: 'minus',
+        isDisabled: level === parameter.min,
+      }}
+      incrementButton={{
+        accessibilityLabel: 'Increase level',
+        icon: 'plus',
+        isDisabled: level === parameter.max,
+      }}
+      onStep={stepLevel}
+      entryButton={{
+        accessibilityLabel: `${parameter.label} level: ${levelText}`,
+        onTap: () => openDialog({ kind: 'parameter', parameter }),
+      }}
+      style={[isLarge && styles.largeStepper, style]}
+    >
+      <View style={styles.readout}>
+        <AppText variant={isLarge ? 'readout' : 'sectionTitle'} isNumeric>
+          {isLofi ? getLofiStep(level) : formatNumber('percent', level)}
+        </AppText>
+        {isLofi && (
+          <AppText variant={isLarge ? 'body' : 'caption'} isSecondary>
+            / {MAX_LOFI_STEP}
           </AppText>
-          {isLofi && (
-            <AppText variant={isLarge ? 'body' : 'caption'} isSecondary>
-              / {MAX_LOFI_STEP}
-            </AppText>
-          )}
-        </View>
-      </ValueStepper>
-      {isEntryOpen && (
-        <ParameterEntryDialog parameter={parameter} onClose={() => setIsEntryOpen(false)} />
-      )}
-    </>
+        )}
+      </View>
+    </ValueStepper>
   );
 }
 

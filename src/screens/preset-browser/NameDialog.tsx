@@ -21,27 +21,16 @@ interface NameFormProps {
   onClose: () => void;
 }
 
-/** Asks for a preset's name and category. Once the name is edited, only its buttons close it. */
+/** Asks for a preset's name and category. */
 export function NameDialog({ title, ...formProps }: NameFormProps & { title: string }) {
-  const [isNameEdited, setIsNameEdited] = useState(false);
-
-  function dismissIfUnedited() {
-    if (!isNameEdited) formProps.onClose();
-  }
-
   return (
-    <Dialog title={title} onDismiss={dismissIfUnedited}>
-      <NameForm {...formProps} onEditName={() => setIsNameEdited(true)} />
+    <Dialog title={title} hasTextEntry onDismiss={formProps.onClose}>
+      <NameForm {...formProps} />
     </Dialog>
   );
 }
 
-function NameForm({
-  initialLabel,
-  onSubmit,
-  onClose,
-  onEditName,
-}: NameFormProps & { onEditName: () => void }) {
+function NameForm({ initialLabel, onSubmit, onClose }: NameFormProps) {
   const [name, setName] = useState(initialLabel.name);
   const [category, setCategory] = useState(initialLabel.category);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -51,7 +40,6 @@ function NameForm({
   function editName(text: string) {
     setName(text);
     setErrorMessage(undefined);
-    onEditName();
   }
 
   function submitForm() {

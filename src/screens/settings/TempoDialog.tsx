@@ -15,7 +15,12 @@ export function TempoDialog({ onDismiss }: { onDismiss: () => void }) {
   const [isEntryOpen, setIsEntryOpen] = useState(false);
 
   return (
-    <Dialog title="Tempo" message="LFOs and delays with Sync on follow it." onDismiss={onDismiss}>
+    <Dialog
+      title="Tempo"
+      message="LFOs and delays with Sync on follow it."
+      hasTextEntry={isEntryOpen}
+      onDismiss={onDismiss}
+    >
       {isEntryOpen ? (
         <TempoEntry onClose={() => setIsEntryOpen(false)} />
       ) : (

@@ -1,14 +1,13 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { TapArea } from '@/src/components/TapArea';
 import { getTouchTargetStyle } from '@/src/components/touchTarget';
 import { useLayout } from '@/src/layout/LayoutContext';
 import { formatNumber } from '@/src/patch/formatValue';
-import { TempoDialog } from '@/src/screens/settings/TempoDialog';
 import { useServices } from '@/src/services/ServicesContext';
 import { useTempoBpm } from '@/src/state/patchHooks';
 import { useHasMidiInput } from '@/src/state/standalone/standaloneHooks';
+import { useStores } from '@/src/state/StoresContext';
 import { useColors } from '@/src/theme/colors';
 
 import { STATUS_HEIGHT, StatusReadout } from './StatusReadout';
@@ -32,25 +31,22 @@ function StandaloneStatus() {
   const { accent } = useColors().tints;
   const tempoBpm = useTempoBpm();
   const hasInput = useHasMidiInput();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { openDialog } = useStores().valueDialogStore.getState();
   const inputDescription = hasInput ? 'MIDI connected' : 'no MIDI input';
 
   return (
-    <>
-      <TapArea
-        accessibilityLabel={`Tempo: ${formatNumber('bpm', tempoBpm)}, ${inputDescription}`}
-        onTap={() => setIsDialogOpen(true)}
-        style={getTouchTargetStyle(STATUS_HEIGHT)}
-      >
-        <StatusReadout
-          inputLabel={hasInput ? 'MIDI' : 'No MIDI'}
-          hasInput={hasInput}
-          tempoBpm={tempoBpm}
-          tempoColor={accent.text}
-          isCompact={variant === 'compact'}
-        />
-      </TapArea>
-      {isDialogOpen && <TempoDialog onDismiss={() => setIsDialogOpen(false)} />}
-    </>
+    <TapArea
+      accessibilityLabel={`Tempo: ${formatNumber('bpm', tempoBpm)}, ${inputDescription}`}
+      onTap={() => openDialog({ kind: 'tempo' })}
+      style={getTouchTargetStyle(STATUS_HEIGHT)}
+    >
+      <StatusReadout
+        inputLabel={hasInput ? 'MIDI' : 'No MIDI'}
+        hasInput={hasInput}
+        tempoBpm={tempoBpm}
+        tempoColor={accent.text}
+        isCompact={variant === 'compact'}
+      />
+    </TapArea>
   );
 }

@@ -9,7 +9,7 @@ import {
   tapButton,
   tapElement,
 } from '@/test/gestures';
-import { renderAppWithPatch } from '@/test/renderApp';
+import { renderAppWithPatch, resizeApp } from '@/test/renderApp';
 
 const MASTER = PARAMETERS.masterLevel.address;
 const ORIGIN = { x: 0, y: 0 };
@@ -120,6 +120,17 @@ describe('numeric entry', () => {
     tapButton('Set');
 
     expect(engine.setParameter).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['a rotation', () => resizeApp({ width: 834, height: 1150 })],
+    ['a tap outside the dialog', () => tapElement(screen.getByTestId('backdrop'))],
+  ])('typed text survives %s', (_name, performAction) => {
+    longPressElement(getKnob());
+    fireEvent.changeText(screen.getByLabelText('Value'), '42');
+    performAction();
+
+    expect(screen.getByLabelText('Value')).toHaveDisplayValue('42');
   });
 
   test('a synchronized rate is chosen from the list of divisions', () => {

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -15,9 +15,9 @@ import {
 } from '@/src/patch/parameter';
 import { convertValueToPosition } from '@/src/patch/taper';
 import { useParameterValue, usePatchNumbers, useTempoBpm } from '@/src/state/patchHooks';
+import { useStores } from '@/src/state/StoresContext';
 import type { TintName } from '@/src/theme/colors';
 
-import { ParameterEntryDialog } from './ParameterEntryDialog';
 import { useKnobEditing } from './useKnobEditing';
 
 /** A 13-inch iPad in landscape has room for larger dials. */
@@ -34,21 +34,17 @@ interface ParameterKnobProps {
 
 /** Only the face subscribes to the value, since each render of the detector updates native gestures. */
 export const ParameterKnob = memo(function ParameterKnob(props: ParameterKnobProps) {
-  const [isEntryOpen, setIsEntryOpen] = useState(false);
-  const editing = useKnobEditing(props.parameter, () => setIsEntryOpen(true));
+  const { parameter } = props;
+  const { openDialog } = useStores().valueDialogStore.getState();
+  const editing = useKnobEditing(parameter, () => openDialog({ kind: 'parameter', parameter }));
   const gesture = useKnobGesture(editing.gestureCallbacks);
 
   return (
-    <>
-      <GestureDetector gesture={gesture}>
-        <View style={styles.knob}>
-          <ParameterKnobFace {...props} editing={editing} />
-        </View>
-      </GestureDetector>
-      {isEntryOpen && (
-        <ParameterEntryDialog parameter={props.parameter} onClose={() => setIsEntryOpen(false)} />
-      )}
-    </>
+    <GestureDetector gesture={gesture}>
+      <View style={styles.knob}>
+        <ParameterKnobFace {...props} editing={editing} />
+      </View>
+    </GestureDetector>
   );
 });
 

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import type { KnobDragMode } from '@/src/components/Knob';
+import type { KnobDragMode } from '@/src/components/KnobFace';
 import type { KnobGestureCallbacks } from '@/src/components/useKnobGesture';
 import { getParameterValue } from '@/src/patch/flatPatch';
 import { clampNumber, isDiscreteParameter, type Parameter } from '@/src/patch/parameter';

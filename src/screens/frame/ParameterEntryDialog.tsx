@@ -30,7 +30,11 @@ export function ParameterEntryDialog({ parameter, onClose }: ParameterEntryDialo
   }
 
   return (
-    <Dialog title={getParameterName(parameter)} onDismiss={onClose}>
+    <Dialog
+      title={getParameterName(parameter)}
+      hasTextEntry={parameter.kind === 'number'}
+      onDismiss={onClose}
+    >
       {parameter.kind === 'number' ? (
         <NumberEntry spec={parameter} value={value} onSubmit={submitValue} onCancel={onClose}>
           {midiLearnControl}
