@@ -23,8 +23,9 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['<rootDir>/**/*.test.tsx'],
       // The bottom sheet's worklets must pass through Babel, as they do in Metro.
+      // yoga-layout is published only as ES modules.
       transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(@gorhom|'),
+        pattern.replace('(?!(', '(?!(@gorhom|yoga-layout|'),
       ),
       setupFilesAfterEnv: ['<rootDir>/test/setupReactNative.ts'],
     },
