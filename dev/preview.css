@@ -146,3 +146,14 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* iOS composites each view separately. Without layers, a browser redraws the page for one knob. */
+[data-testid='section-card'],
+[data-testid='overlay-card'],
+[data-testid='piano-keys'] {
+  will-change: transform;
+}
+
+[data-testid='section-card'] {
+  contain: size layout;
+}

@@ -7,6 +7,9 @@ import type { SymbolName } from '@/src/theme/symbols';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useFontMultiplier } from './useFontMultiplier';
+
+const MIN_TEXT_WIDTH = 60;
 
 export interface ListRowProps {
   title: string;
@@ -23,11 +26,12 @@ export interface ListRowProps {
 export function ListRow({ title, subtitle, icon, tintName, value, children }: ListRowProps) {
   const colors = useColors();
   const tint = tintName && colors.tints[tintName];
+  const minTextWidth = MIN_TEXT_WIDTH * useFontMultiplier();
   return (
     <View style={styles.row}>
       <View style={[styles.separator, { backgroundColor: colors.separator }]} />
       {icon && <Icon name={icon} size={22} color={tint?.solid ?? colors.secondaryText} />}
-      <View style={styles.text}>
+      <View style={[styles.text, { minWidth: minTextWidth }]}>
         <AppText variant="body" color={tint?.text} isScalable>
           {title}
         </AppText>
@@ -65,5 +69,5 @@ const styles = StyleSheet.create({
     right: 0,
     height: StyleSheet.hairlineWidth,
   },
-  text: { flex: 1, minWidth: 60, paddingVertical: 10 },
+  text: { flex: 1, paddingVertical: 10 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getAdjustableProps } from '@/src/components/adjustableProps';
 import { AppText } from '@/src/components/AppText';
 import { BipolarSlider } from '@/src/components/BipolarSlider';
+import { useFontMultiplier } from '@/src/components/useFontMultiplier';
 import { ValueStepper } from '@/src/components/ValueStepper';
 import { getParameterName } from '@/src/patch/parameter';
 import type { RouteSlotParameters } from '@/src/patch/parameterTable';
@@ -20,10 +21,11 @@ import {
   useSelectedOption,
 } from '@/src/state/patchHooks';
 import { useStores } from '@/src/state/StoresContext';
-import { SPACING } from '@/src/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@/src/theme/metrics';
 
 /** The slider distance of one VoiceOver swipe; the step buttons adjust finely. */
 const ACCESSIBILITY_POSITION_STEP = 0.1;
+const READOUT_WIDTH = 82;
 
 /** The slider, the step buttons and the readout of one route's amount. */
 export function RouteAmount({ slot }: { slot: RouteSlotParameters }) {
@@ -35,6 +37,8 @@ export function RouteAmount({ slot }: { slot: RouteSlotParameters }) {
   const setParameter = usePatchStore((state) => state.setParameter);
   const editGesture = useEditGesture();
   const { openDialog } = useStores().valueDialogStore.getState();
+  // Without a definite width, Yoga lets the growing readout take the slider's space.
+  const stepperWidth = 2 * MIN_TOUCH_SIZE + READOUT_WIDTH * useFontMultiplier();
 
   const name = getParameterName(slot.amount);
   const position = convertAmountToPosition(amount);
@@ -92,7 +96,7 @@ export function RouteAmount({ slot }: { slot: RouteSlotParameters }) {
           onTap: () => openDialog({ kind: 'parameter', parameter: slot.amount }),
         }}
         tintName="modulation"
-        style={styles.stepper}
+        style={{ width: stepperWidth }}
       >
         <AppText variant="sectionTitle" isNumeric isScalable>
           {amountText}
@@ -108,5 +112,4 @@ export function RouteAmount({ slot }: { slot: RouteSlotParameters }) {
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   slider: { flex: 1, marginHorizontal: SPACING.tight },
-  stepper: { minWidth: 170 },
 });

@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { PixelRatio, StyleSheet, type FlatList } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import { useFontScalingProps } from '@/src/components/useFontScalingProps';
-import { clampNumber } from '@/src/patch/parameter';
+import { useFontMultiplier } from '@/src/components/useFontMultiplier';
 import type { PresetSummary } from '@/src/presets/preset';
 import { queryPresets } from '@/src/presets/presetQuery';
 import { selectTabPresets } from '@/src/state/library/librarySelectors';
@@ -20,9 +19,7 @@ const ROW_TRANSITION = LinearTransition.duration(DURATIONS_MS.slide);
 
 /** Rows share one height, so that the list can scroll to any of them without measuring. */
 function useRowHeight(): number {
-  const { allowFontScaling, maxFontSizeMultiplier } = useFontScalingProps(true);
-  const fontScale = allowFontScaling ? PixelRatio.getFontScale() : 1;
-  return Math.round(BASE_ROW_HEIGHT * clampNumber(fontScale, 1, maxFontSizeMultiplier));
+  return Math.round(BASE_ROW_HEIGHT * useFontMultiplier());
 }
 
 export function PresetList() {
