@@ -150,6 +150,8 @@ textarea:focus {
 /* iOS composites each view separately. Without layers, a browser redraws the page for one knob. */
 [data-testid='section-card'],
 [data-testid='overlay-card'],
+[data-testid='backdrop'],
+[data-testid='route-list'],
 [data-testid='piano-keys'] {
   will-change: transform;
 }
