@@ -1,39 +1,51 @@
 import { expect, test } from '@playwright/test';
 
+import { WINDOW_SIZES } from '@/dev/host/windowSizes';
+import { selectLayout } from '@/src/layout/layout';
+
 import { DEVICES } from './support/devices';
 import { findLayoutFaults } from './support/layoutFaults';
+import { getButton } from './support/presetLibrary';
 import { emulateDevice, openPreview } from './support/preview';
 
+const HOST_DISPLAY = { width: 1100, height: 900, insets: {} };
 const COMPACT_PAGE_NAMES = ['Osc 2', 'Noise', 'LFOs', 'Delays', 'Mod', 'Master', 'Osc 1'];
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true }).last();
-
-async function expectNoLayoutFaults(page, screenName) {
-  await expect
-    .poll(() => findLayoutFaults(page.getByTestId('layout-root')), screenName)
-    .toEqual([]);
+/** Visits the panel's pages, both editors and the browser, then taps `otherButtonNames`. */
+async function expectEveryScreenToFit(page, { variant, scale }, otherButtonNames) {
+  const root = page.getByTestId('layout-root');
+  const buttonNames = [
+    ...(variant === 'compact' ? COMPACT_PAGE_NAMES : ['Mod', 'Done']),
+    'Edit Osc 1 partials',
+    /^Preset: /,
+    /^Preset: /,
+    'Osc 1 Partial Count: 64',
+    'Edit Osc 1 partials',
+    'Done',
+    ...otherButtonNames,
+  ];
+  for (const buttonName of buttonNames) {
+    await getButton(root, buttonName).last().tap();
+    await expect.poll(() => findLayoutFaults(root, scale), String(buttonName)).toEqual([]);
+  }
 }
 
 for (const [deviceName, device] of Object.entries(DEVICES)) {
-  test(`no control is clipped, overlapping or off screen on the ${deviceName}`, async ({
-    page,
-  }) => {
+  test(`no control is clipped or overlapping on the ${deviceName}`, async ({ page }) => {
     await openPreview(page, { device });
-    await getButton(page, 'Edit Osc 1 partials').waitFor();
-    await expectNoLayoutFaults(page, 'panel');
 
-    const isCompact = await getButton(page, 'Delays').isVisible();
-    const buttonNames = [
-      ...(isCompact ? COMPACT_PAGE_NAMES : ['Mod', 'Done']),
-      'Edit Osc 1 partials',
-      'Osc 1 Partial Count: 64',
-      /^Preset: /,
-      'Settings',
-    ];
-    for (const buttonName of buttonNames) {
-      await getButton(page, buttonName).tap();
-      await expectNoLayoutFaults(page, String(buttonName));
-    }
+    await expectEveryScreenToFit(page, selectLayout(device, 'standalone'), ['Settings']);
+  });
+}
+
+for (const size of WINDOW_SIZES) {
+  const sizeName = `${size.width}×${size.height}`;
+
+  test(`no control is clipped or overlapping in a ${sizeName} plug-in window`, async ({ page }) => {
+    await openPreview(page, { device: HOST_DISPLAY, path: '/?host' });
+    await page.getByLabel('Window size').first().selectOption(sizeName);
+
+    await expectEveryScreenToFit(page, selectLayout(size, 'plugin'), ['Keyboard', 'Keyboard']);
   });
 }
 
