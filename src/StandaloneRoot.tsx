@@ -1,7 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 
 import { InstrumentProviders } from '@/src/screens/frame/InstrumentProviders';
-import { InterfaceErrorBoundary } from '@/src/screens/status/InterfaceErrorBoundary';
+import { InterfaceErrorBoundary } from '@/src/screens/frame/InterfaceErrorBoundary';
 import type { Services } from '@/src/services/Services';
 
 const ROUTE_CONTEXT = require.context('../app');

@@ -9,11 +9,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clampNumber } from '@/src/patch/parameter';
 import { useColors, type TintName } from '@/src/theme/colors';
 import { MIN_TOUCH_SIZE, SHADOWS } from '@/src/theme/metrics';
-
-import { useStableCallback } from './useStableCallback';
+import { clampNumber } from '@/src/utils/numbers';
+import { useStableCallback } from '@/src/utils/useStableCallback';
 
 const THUMB_SIZE = 28;
 const TRACK_HEIGHT = 4;

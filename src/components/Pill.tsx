@@ -9,6 +9,9 @@ import { Icon } from './Icon';
 import { TapArea, type TapAreaProps } from './TapArea';
 import { getTouchTargetStyle } from './touchTarget';
 
+/** Keeps the touch targets of pills in adjacent rows from overlapping. */
+export const PILL_ROW_GAP = 14;
+
 interface PillProps extends Omit<TapAreaProps, 'accessibilityLabel' | 'children'> {
   /** Also the default `accessibilityLabel`. */
   label: string;

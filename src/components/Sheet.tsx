@@ -8,9 +8,9 @@ import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/src/layout/LayoutContext';
-import { createRequiredContext } from '@/src/services/createRequiredContext';
 import { useColors } from '@/src/theme/colors';
 import { DURATIONS_MS, RADII, SPACING } from '@/src/theme/metrics';
+import { createRequiredContext } from '@/src/utils/createRequiredContext';
 
 import { Backdrop } from './Backdrop';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';

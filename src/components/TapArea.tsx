@@ -3,8 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { OPACITIES } from '@/src/theme/metrics';
-
-import { useStableCallback } from './useStableCallback';
+import { useStableCallback } from '@/src/utils/useStableCallback';
 
 const MAX_TAP_DURATION_MS = 10_000;
 const MAX_TAP_DISTANCE = 20;

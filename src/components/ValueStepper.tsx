@@ -4,10 +4,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors, type TintName } from '@/src/theme/colors';
 import { MIN_TOUCH_SIZE, RADII } from '@/src/theme/metrics';
 import type { SymbolName } from '@/src/theme/symbols';
+import { useStableCallback } from '@/src/utils/useStableCallback';
 
 import { IconButton } from './IconButton';
 import { TapArea } from './TapArea';
-import { useStableCallback } from './useStableCallback';
 
 // The readout changes on every frame of a drag, and the buttons do not.
 const MemoizedIconButton = memo(IconButton);

@@ -1,6 +1,6 @@
 import { PixelRatio } from 'react-native';
 
-import { clampNumber } from '@/src/patch/parameter';
+import { clampNumber } from '@/src/utils/numbers';
 
 import { useFontScalingProps } from './useFontScalingProps';
 

@@ -4,8 +4,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DURATIONS_MS } from '@/src/theme/metrics';
-
-import { useStableCallback } from './useStableCallback';
+import { useStableCallback } from '@/src/utils/useStableCallback';
 
 /** The vertical distance, in points, that turns a knob through its whole range. */
 const FULL_RANGE_DISTANCE = 200;

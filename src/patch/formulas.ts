@@ -2,6 +2,8 @@
 import type { Division, ModDestination } from './patch';
 
 export const DEFAULT_TEMPO_BPM = 120;
+export const MIN_TEMPO_BPM = 20;
+export const MAX_TEMPO_BPM = 300;
 export const MAX_TOTAL_FEEDBACK = 0.95;
 export const MAX_DELAY_TIME_MS = 2000;
 /** Lo-fi partial levels are the 16 multiples of 1/15 in [0, 1]. */

@@ -1,3 +1,5 @@
+import { clampNumber } from '@/src/utils/numbers';
+
 export type ParameterUnit = 'percent' | 'milliseconds' | 'hertz' | 'semitones' | 'cents';
 
 interface ParameterBase {
@@ -35,11 +37,6 @@ export interface ToggleParameter extends ParameterBase {
 }
 
 export type Parameter = NumberParameter | ChoiceParameter | ToggleParameter;
-
-export function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
 
 export function isDiscreteParameter(parameter: Parameter): boolean {
   return parameter.kind !== 'number' || parameter.isInteger;

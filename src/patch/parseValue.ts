@@ -1,5 +1,6 @@
+import { clampNumber, roundToDecimalPrecision } from '@/src/utils/numbers';
+
 import type { NumberSpec, Unit } from './formatValue';
-import { clampNumber } from './parameter';
 
 interface EntryUnit {
   /** The unit of a number that is typed without one. */
@@ -32,11 +33,6 @@ export type ParsedEntry =
 
 const ENTRY_PATTERN = /^([+-]?(?:\d+[.,]?\d*|[.,]\d+))([a-z%]*)$/;
 const GROUPED_THOUSANDS_PATTERN = /^\+?[1-9]\d{0,2}[.,]\d{3}$/;
-
-/** Removes the binary error of a decimal product: 0.07 × 100 is 7, not 7.000000000000001. */
-export function roundToDecimalPrecision(value: number): number {
-  return Number(value.toPrecision(12));
-}
 
 /** The text that numeric entry starts with, in the unit of `ENTRY_UNITS`. */
 export function formatEntry({ unit }: NumberSpec, value: number): string {

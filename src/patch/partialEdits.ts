@@ -1,6 +1,8 @@
+import { clampNumber } from '@/src/utils/numbers';
+
 import { getParameterValue, type ParameterChange, type ParameterValues } from './flatPatch';
 import { MAX_LOFI_STEP, quantizeLofiLevel } from './formulas';
-import { clampNumber, type NumberParameter } from './parameter';
+import type { NumberParameter } from './parameter';
 import { PARAMETERS } from './parameterTable';
 import { MAX_PARTIAL_COUNT, type PairIndex, type Resolution } from './patch';
 

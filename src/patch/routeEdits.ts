@@ -1,5 +1,6 @@
+import { clampNumber } from '@/src/utils/numbers';
+
 import type { FlatPatch, ParameterValues } from './flatPatch';
-import { clampNumber } from './parameter';
 import { PARAMETERS, type RouteSlotParameters } from './parameterTable';
 import { MAX_ROUTE_COUNT } from './patch';
 import { listRoutes } from './routes';

@@ -1,6 +1,7 @@
 // Converts between a parameter's value and its position, 0 to 1, on a knob or hardware controller.
-import { clampNumber, clampParameterValue, isDiscreteParameter, type Parameter } from './parameter';
-import { roundToDecimalPrecision } from './parseValue';
+import { clampNumber, roundToDecimalPrecision } from '@/src/utils/numbers';
+
+import { clampParameterValue, isDiscreteParameter, type Parameter } from './parameter';
 
 /** A logarithmic range that starts at zero is shifted by this fraction of its maximum. */
 const ZERO_RANGE_OFFSET_RATIO = 0.001;

@@ -1,4 +1,5 @@
-import { createRequiredContext } from './createRequiredContext';
+import { createRequiredContext } from '@/src/utils/createRequiredContext';
+
 import type { Services } from './Services';
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

@@ -1,4 +1,4 @@
-import { createRequiredContext } from '@/src/services/createRequiredContext';
+import { createRequiredContext } from '@/src/utils/createRequiredContext';
 
 import type { Stores } from './stores';
 

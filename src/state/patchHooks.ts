@@ -61,7 +61,3 @@ export function useEditGesture(): EditGesture {
   useEffect(() => editGesture.end, [editGesture]);
   return editGesture;
 }
-
-export function useTempoBpm(): number {
-  return useStore(useStores().tempoStore, (state) => state.tempoBpm);
-}

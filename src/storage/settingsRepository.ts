@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DEFAULT_TEMPO_BPM } from '@/src/patch/formulas';
+import { DEFAULT_TEMPO_BPM, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/patch/formulas';
 import type { KeyValueStorage } from '@/src/services/Services';
 import type { BufferFrames } from '@/src/services/SynthEngine';
 
@@ -8,8 +8,6 @@ import { createVersionedRecord, type VersionedRecord } from './versionedRecord';
 
 export const OMNI_CHANNEL = 0;
 export const MIDI_CHANNEL_COUNT = 16;
-export const MIN_TEMPO_BPM = 20;
-export const MAX_TEMPO_BPM = 300;
 export const BUFFER_FRAME_OPTIONS: readonly BufferFrames[] = [128, 256, 512];
 
 const controllerAssignmentSchema = z.object({

@@ -6,7 +6,8 @@ import {
   type NumberParameter,
   type Parameter,
 } from '@/src/patch/parameter';
-import { ENTRY_UNITS, roundToDecimalPrecision } from '@/src/patch/parseValue';
+import { ENTRY_UNITS } from '@/src/patch/parseValue';
+import { roundToDecimalPrecision } from '@/src/utils/numbers';
 
 import { quoteValue, type ImportWarning } from './importWarning';
 

@@ -2,17 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/src/layout/LayoutContext';
+import { LibraryDialogs } from '@/src/screens/dialogs/LibraryDialogs';
+import { ValueDialogs } from '@/src/screens/dialogs/ValueDialogs';
 import { Header } from '@/src/screens/header/Header';
 import { KeyboardStrip } from '@/src/screens/keyboard/KeyboardStrip';
 import type { InstrumentNavigation } from '@/src/screens/navigation';
-import { LibraryDialogs } from '@/src/screens/preset-browser/LibraryDialogs';
 import { AudioStatusBanner } from '@/src/screens/status/AudioStatusBanner';
 import { PerformanceStatus } from '@/src/screens/status/PerformanceStatus';
 import { useServices } from '@/src/services/ServicesContext';
 import { SPACING } from '@/src/theme/metrics';
 
 import { LayoutRoot } from './LayoutRoot';
-import { ValueDialogs } from './ValueDialogs';
 
 /** Below this height the keyboard and the panel do not both fit, so one replaces the other. */
 const MIN_HEIGHT_FOR_PANEL_AND_KEYBOARD = 350;

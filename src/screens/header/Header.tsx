@@ -5,13 +5,13 @@ import { AppText } from '@/src/components/AppText';
 import { GlassButton } from '@/src/components/GlassButton';
 import { useLayout } from '@/src/layout/LayoutContext';
 import { listRoutes } from '@/src/patch/routes';
-import { formatCount } from '@/src/presets/formatCount';
 import type { InstrumentNavigation } from '@/src/screens/navigation';
 import { PerformanceStatus } from '@/src/screens/status/PerformanceStatus';
 import { useServices } from '@/src/services/ServicesContext';
 import { useLibraryStore } from '@/src/state/library/useLibraryStore';
 import { usePatchStore } from '@/src/state/patchHooks';
 import { SPACING } from '@/src/theme/metrics';
+import { formatCount } from '@/src/utils/formatCount';
 
 import { HeaderMenu } from './HeaderMenu';
 import { HistoryButtons } from './HistoryButtons';

@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
+import { SpectrumThumbnail } from '@/src/components/SpectrumThumbnail';
 import { RESOLUTION_LABELS, VOICE_MODE_LABELS } from '@/src/patch/optionLabels';
-import { formatCount } from '@/src/presets/formatCount';
 import type { PresetContent } from '@/src/presets/preset';
 import { createThumbnail } from '@/src/presets/thumbnail';
-import { SpectrumThumbnail } from '@/src/screens/preset-browser/SpectrumThumbnail';
 import { useColors } from '@/src/theme/colors';
 import { SPACING } from '@/src/theme/metrics';
+import { formatCount } from '@/src/utils/formatCount';
 
 export function ImportPreview({ preset: { category, patch } }: { preset: PresetContent }) {
   const { success } = useColors().tints;

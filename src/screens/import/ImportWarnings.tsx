@@ -1,7 +1,7 @@
 import { Notice } from '@/src/components/Notice';
 import { PARAMETER_LIST } from '@/src/patch/parameterTable';
-import { formatCount } from '@/src/presets/formatCount';
 import { formatImportWarning, type ImportWarning } from '@/src/presets/xml/importWarning';
+import { formatCount } from '@/src/utils/formatCount';
 
 /** One for every parameter. Only a file with hundreds of dropped routes has more. */
 const MAX_LISTED_COUNT = PARAMETER_LIST.length;

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import { useStableCallback } from '@/src/components/useStableCallback';
 import {
   checkPresetSize,
   importPreset,
@@ -14,6 +13,7 @@ import { useServices } from '@/src/services/ServicesContext';
 import type { ImportRequest } from '@/src/state/library/libraryState';
 import { useLibraryStore } from '@/src/state/library/useLibraryStore';
 import { SAVE_FAILURE_MESSAGE } from '@/src/state/library/writeActions';
+import { useStableCallback } from '@/src/utils/useStableCallback';
 
 interface ImportFailure {
   title: string;

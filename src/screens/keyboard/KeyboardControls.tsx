@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Pill } from '@/src/components/Pill';
 import { useLayout } from '@/src/layout/LayoutContext';
 import { useServices } from '@/src/services/ServicesContext';
+import { useKeyboardStore } from '@/src/state/storeHooks';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/theme/metrics';
 
 import { OctaveStepper, type KeyRange } from './OctaveStepper';
 import { SIDE_CONTROLS_WIDTH } from './stripMetrics';
-import { useKeyboardStore } from './useKeyboardStore';
 
 const REGULAR_METRICS = {
   height: 30,

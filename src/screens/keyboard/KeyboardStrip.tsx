@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { MeasuredView } from '@/src/components/MeasuredView';
 import { useLayout } from '@/src/layout/LayoutContext';
+import { useKeyboardStore } from '@/src/state/storeHooks';
 import { SPACING } from '@/src/theme/metrics';
 
 import { KeyboardControls } from './KeyboardControls';
 import { createKeyShapes, getMaxLowestOctave, getOctaveStartNote } from './keyGeometry';
 import { PianoKeys } from './PianoKeys';
 import { getStripMetrics } from './stripMetrics';
-import { useKeyboardStore } from './useKeyboardStore';
 import { Wheel } from './Wheel';
 import { MOD_WHEEL, PITCH_WHEEL } from './wheelSpecs';
 

@@ -6,6 +6,7 @@ import { TapArea } from '@/src/components/TapArea';
 import { getTouchTargetStyle } from '@/src/components/touchTarget';
 import type { Size } from '@/src/layout/layout';
 import { useServices } from '@/src/services/ServicesContext';
+import { useKeyboardStore } from '@/src/state/storeHooks';
 import { useColors } from '@/src/theme/colors';
 import { RADII } from '@/src/theme/metrics';
 
@@ -15,7 +16,6 @@ import {
   getOctaveStartNote,
   MIN_LOWEST_OCTAVE,
 } from './keyGeometry';
-import { useKeyboardStore } from './useKeyboardStore';
 
 const RANGE_LABEL_WIDTH = 44;
 const MIN_WIDTH_FOR_RANGE_LABEL = 104;

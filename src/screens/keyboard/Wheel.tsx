@@ -9,12 +9,12 @@ import Animated, {
 
 import { getAdjustableProps } from '@/src/components/adjustableProps';
 import { AppText } from '@/src/components/AppText';
-import { clampNumber } from '@/src/patch/parameter';
 import { useServices } from '@/src/services/ServicesContext';
+import { useKeyboardStore } from '@/src/state/storeHooks';
 import { useColors } from '@/src/theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/theme/metrics';
+import { clampNumber } from '@/src/utils/numbers';
 
-import { useKeyboardStore } from './useKeyboardStore';
 import { useWheelGesture } from './useWheelGesture';
 import type { WheelSpec } from './wheelSpecs';
 

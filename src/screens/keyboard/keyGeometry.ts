@@ -1,4 +1,4 @@
-import { clampNumber } from '@/src/patch/parameter';
+import { clampNumber } from '@/src/utils/numbers';
 
 export const SEMITONES_PER_OCTAVE = 12;
 /** As a fraction of a white key's length. */

@@ -3,10 +3,10 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { clampNumber } from '@/src/patch/parameter';
 import { useServices } from '@/src/services/ServicesContext';
+import { useKeyboardStore } from '@/src/state/storeHooks';
+import { clampNumber } from '@/src/utils/numbers';
 
-import { useKeyboardStore } from './useKeyboardStore';
 import type { WheelSpec } from './wheelSpecs';
 
 /**

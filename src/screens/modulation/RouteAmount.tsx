@@ -20,7 +20,7 @@ import {
   usePatchStore,
   useSelectedOption,
 } from '@/src/state/patchHooks';
-import { useStores } from '@/src/state/StoresContext';
+import { useOpenValueDialog } from '@/src/state/storeHooks';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/theme/metrics';
 
 /** The slider distance of one VoiceOver swipe; the step buttons adjust finely. */
@@ -36,7 +36,7 @@ export function RouteAmount({ slot }: { slot: RouteSlotParameters }) {
   const amount = useParameterValue(slot.amount);
   const setParameter = usePatchStore((state) => state.setParameter);
   const editGesture = useEditGesture();
-  const { openDialog } = useStores().valueDialogStore.getState();
+  const openDialog = useOpenValueDialog();
   // Without a definite width, Yoga lets the growing readout take the slider's space.
   const stepperWidth = 2 * MIN_TOUCH_SIZE + READOUT_WIDTH * useFontMultiplier();
 

@@ -8,6 +8,7 @@ import { getOtherIndex, type Pair, type PairIndex } from '@/src/patch/patch';
 import { ModulationMatrix } from '@/src/screens/modulation/ModulationMatrix';
 
 import { useMeterStore } from './meters/meterStore';
+import type { PanelProps } from './panelProps';
 import { panelStyles } from './panelStyles';
 import { DelaySection } from './sections/DelaySection';
 import { LfoSection } from './sections/LfoSection';
@@ -17,7 +18,6 @@ import { OscillatorSection } from './sections/OscillatorSection';
 import { SectionCard, type Arrangement } from './sections/Section';
 import { VoiceSection } from './sections/VoiceSection';
 import { ToolStrip, type ToolName } from './ToolStrip';
-import type { PanelProps } from './WholePanel';
 
 const MIN_BOX_SIZE = { width: 410, height: 238 };
 const MIN_COLUMN_HEIGHT = 320;

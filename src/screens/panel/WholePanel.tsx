@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { PairIndex } from '@/src/patch/patch';
 import { SPACING } from '@/src/theme/metrics';
 
 import { useMeterStore } from './meters/meterStore';
+import type { PanelProps } from './panelProps';
 import { panelStyles } from './panelStyles';
 import { DelaySection } from './sections/DelaySection';
 import { LfoSection } from './sections/LfoSection';
@@ -11,10 +11,6 @@ import { MasterSection } from './sections/MasterSection';
 import { NoiseSection } from './sections/NoiseSection';
 import { OscillatorSection } from './sections/OscillatorSection';
 import { VoiceSection } from './sections/VoiceSection';
-
-export interface PanelProps {
-  onEditPartials: (oscillatorIndex: PairIndex) => void;
-}
 
 export function LandscapePanel({ onEditPartials }: PanelProps) {
   const meterStore = useMeterStore();

@@ -7,9 +7,9 @@ import {
   type PartialCount,
   type Resolution,
 } from '@/src/patch/patch';
-import { createRequiredContext } from '@/src/services/createRequiredContext';
 import { useSelectedOption } from '@/src/state/patchHooks';
 import { OSCILLATOR_TINT_NAMES, type TintName } from '@/src/theme/colors';
+import { createRequiredContext } from '@/src/utils/createRequiredContext';
 
 interface EditedOscillator {
   oscillatorIndex: PairIndex;

@@ -5,13 +5,11 @@ import { AppText } from '@/src/components/AppText';
 import { DoneButton } from '@/src/components/DoneButton';
 import { SegmentedControl } from '@/src/components/SegmentedControl';
 import { PARAMETERS } from '@/src/patch/parameterTable';
-import { ParameterSegments } from '@/src/screens/panel/controls/ParameterSegments';
-import { PowerSwitch } from '@/src/screens/panel/controls/PowerSwitch';
+import { PowerSwitch } from '@/src/screens/controls/PowerSwitch';
 import { SPACING } from '@/src/theme/metrics';
 
 import { useEditedOscillator } from './EditedOscillator';
-
-export const CONTROL_HEIGHT = 36;
+import { CONTROL_HEIGHT } from './editorMetrics';
 
 const OSCILLATOR_NAMES = PARAMETERS.osc.map(({ enabled }) => enabled.section);
 
@@ -48,23 +46,9 @@ export function EditorHeader({ hasTitle, onDone, children }: EditorHeaderProps) 
   );
 }
 
-/** The partial count and the resolution of the edited oscillator. */
-export function VoicingSegments() {
-  const { partialCount, resolution } = useEditedOscillator().parameters;
-  return [partialCount, resolution].map((parameter) => (
-    <ParameterSegments
-      key={parameter.label}
-      parameter={parameter}
-      height={CONTROL_HEIGHT}
-      style={styles.segments}
-    />
-  ));
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   title: { marginRight: SPACING.tight },
   oscillatorSwitch: { flexGrow: 1, flexShrink: 1, maxWidth: 140 },
   trailingControls: { marginLeft: 'auto' },
-  segments: { minWidth: 140 },
 });

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Size } from '@/src/layout/layout';
 import { SPACING } from '@/src/theme/metrics';
 
-import { EditorHeader, VoicingSegments } from './EditorHeader';
+import { EditorHeader } from './EditorHeader';
 import { AXIS_HEIGHT } from './PartialAxis';
 import { PartialCanvas } from './PartialCanvas';
 import { IntervalCaption, LevelStepper, SelectionStepper } from './PartialInspector';
 import { SpectrumButtonGrid, SpectrumToolbar } from './SpectrumButtons';
 import { ToolsButton } from './ToolsButton';
+import { VoicingSegments } from './VoicingSegments';
 import { WaveformGraph } from './WaveformGraph';
 
 const MIN_REGULAR_WIDTH = 700;

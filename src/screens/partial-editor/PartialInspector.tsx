@@ -5,7 +5,7 @@ import { ValueStepper } from '@/src/components/ValueStepper';
 import { formatNumber } from '@/src/patch/formatValue';
 import { getLofiStep, MAX_LOFI_STEP } from '@/src/patch/formulas';
 import { useServices } from '@/src/services/ServicesContext';
-import { useStores } from '@/src/state/StoresContext';
+import { useOpenValueDialog } from '@/src/state/storeHooks';
 import { useColors } from '@/src/theme/colors';
 import { SPACING } from '@/src/theme/metrics';
 
@@ -58,7 +58,7 @@ export function SelectionStepper({ style }: StepperProps) {
 export function LevelStepper({ isLarge = false, style }: StepperProps & { isLarge?: boolean }) {
   const isLofi = useEditedOscillator().resolution === 'lofi';
   const { parameter, level, levelText, stepLevel } = usePartial(useSelectedPartialIndex());
-  const { openDialog } = useStores().valueDialogStore.getState();
+  const openDialog = useOpenValueDialog();
 
   return (
     <ValueStepper

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Pill } from '@/src/components/Pill';
 import { SPACING } from '@/src/theme/metrics';
 
-import { CONTROL_HEIGHT } from './EditorHeader';
+import { CONTROL_HEIGHT } from './editorMetrics';
 import { useSpectrumActions } from './useSpectrumActions';
 
 /** A row with room for every label. */

@@ -7,8 +7,9 @@ import { Pill } from '@/src/components/Pill';
 import { SPACING } from '@/src/theme/metrics';
 
 import { OscillatorContext, useEditedOscillator } from './EditedOscillator';
-import { CONTROL_HEIGHT, VoicingSegments } from './EditorHeader';
+import { CONTROL_HEIGHT } from './editorMetrics';
 import { SpectrumButtonGrid } from './SpectrumButtons';
+import { VoicingSegments } from './VoicingSegments';
 
 /** Opens a dialog with the controls that a low window has no room for. */
 export function ToolsButton({ hasVoicing }: { hasVoicing: boolean }) {

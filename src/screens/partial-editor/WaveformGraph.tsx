@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { Curve } from '@/src/components/Curve';
 import { Graph } from '@/src/components/Graph';
-import { Curve } from '@/src/screens/panel/graphs/Curve';
 import { useColors } from '@/src/theme/colors';
 
 import { useEditedOscillator } from './EditedOscillator';

@@ -1,5 +1,5 @@
-import { clampNumber } from '@/src/patch/parameter';
 import { SPACING } from '@/src/theme/metrics';
+import { clampNumber } from '@/src/utils/numbers';
 
 /** The margin between the edge of the canvas and its bars. */
 export const PLOT_INSET = SPACING.gap;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useStableCallback } from '@/src/components/useStableCallback';
+import { useStableCallback } from '@/src/utils/useStableCallback';
 
 /** Reports each position of one finger, from the moment it lands. */
 export function useStrokeGesture(onPoint: (x: number, y: number) => void, onEnd?: () => void) {

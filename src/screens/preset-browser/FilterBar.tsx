@@ -3,14 +3,11 @@ import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { Pill } from '@/src/components/Pill';
+import { Pill, PILL_ROW_GAP } from '@/src/components/Pill';
 import { listCategories, type PresetFilter } from '@/src/presets/presetQuery';
 import { selectTabPresets } from '@/src/state/library/librarySelectors';
 import { useLibraryStore } from '@/src/state/library/useLibraryStore';
 import { SPACING } from '@/src/theme/metrics';
-
-/** Keeps the touch targets of pills in adjacent rows from overlapping. */
-export const PILL_ROW_GAP = 14;
 
 interface FilterBarProps {
   /** The parent's padding, which the pills scroll through. */

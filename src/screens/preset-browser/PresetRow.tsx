@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { IconButton } from '@/src/components/IconButton';
+import { SpectrumThumbnail } from '@/src/components/SpectrumThumbnail';
 import { TapArea } from '@/src/components/TapArea';
 import { RESOLUTION_LABELS } from '@/src/patch/optionLabels';
 import type { PresetSummary } from '@/src/presets/preset';
@@ -12,8 +13,6 @@ import { usePatchStore } from '@/src/state/patchHooks';
 import { useColors } from '@/src/theme/colors';
 import { RADII, SPACING } from '@/src/theme/metrics';
 import type { TextVariant } from '@/src/theme/typography';
-
-import { SpectrumThumbnail } from './SpectrumThumbnail';
 
 const MAX_LINE_COUNT = 3;
 const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {

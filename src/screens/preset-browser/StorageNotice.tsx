@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/src/components/IconButton';
 import { Notice } from '@/src/components/Notice';
 import { Pill } from '@/src/components/Pill';
-import { formatCount } from '@/src/presets/formatCount';
 import type { LibraryData } from '@/src/state/library/libraryState';
 import { useLibraryStore } from '@/src/state/library/useLibraryStore';
 import { useColors } from '@/src/theme/colors';
 import { SPACING } from '@/src/theme/metrics';
+import { formatCount } from '@/src/utils/formatCount';
 
 function listUnreadableItems(library: LibraryData): string[] {
   const presetCount = library.tab === 'user' ? library.unreadablePresetIds.length : 0;

@@ -6,10 +6,10 @@ import { DoneButton } from '@/src/components/DoneButton';
 import { Notice } from '@/src/components/Notice';
 import { OverlayCard } from '@/src/components/OverlayCard';
 import { useLayout } from '@/src/layout/LayoutContext';
-import { clampNumber } from '@/src/patch/parameter';
 import { useStandaloneStores } from '@/src/state/standalone/standaloneHooks';
 import { useColors } from '@/src/theme/colors';
 import { RADII, SPACING } from '@/src/theme/metrics';
+import { clampNumber } from '@/src/utils/numbers';
 
 import { AboutSection } from './AboutSection';
 import { AudioSection } from './AudioSection';

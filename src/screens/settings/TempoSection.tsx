@@ -1,14 +1,13 @@
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { TapArea } from '@/src/components/TapArea';
-import { useStores } from '@/src/state/StoresContext';
-
-import { TempoStepper } from './TempoStepper';
-import { useTapTempo } from './useTapTempo';
+import { TempoStepper } from '@/src/screens/tempo/TempoStepper';
+import { useTapTempo } from '@/src/screens/tempo/useTapTempo';
+import { useOpenValueDialog } from '@/src/state/storeHooks';
 
 export function TempoSection() {
   const handleTempoTap = useTapTempo();
-  const { openDialog } = useStores().valueDialogStore.getState();
+  const openDialog = useOpenValueDialog();
 
   return (
     <ListSection title="LFO and Delay Sync">

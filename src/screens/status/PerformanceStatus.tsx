@@ -5,9 +5,8 @@ import { getTouchTargetStyle } from '@/src/components/touchTarget';
 import { useLayout } from '@/src/layout/LayoutContext';
 import { formatNumber } from '@/src/patch/formatValue';
 import { useServices } from '@/src/services/ServicesContext';
-import { useTempoBpm } from '@/src/state/patchHooks';
 import { useHasMidiInput } from '@/src/state/standalone/standaloneHooks';
-import { useStores } from '@/src/state/StoresContext';
+import { useOpenValueDialog, useTempoBpm } from '@/src/state/storeHooks';
 import { useColors } from '@/src/theme/colors';
 
 import { STATUS_HEIGHT, StatusReadout } from './StatusReadout';
@@ -31,7 +30,7 @@ function StandaloneStatus() {
   const { accent } = useColors().tints;
   const tempoBpm = useTempoBpm();
   const hasInput = useHasMidiInput();
-  const { openDialog } = useStores().valueDialogStore.getState();
+  const openDialog = useOpenValueDialog();
   const inputDescription = hasInput ? 'MIDI connected' : 'no MIDI input';
 
   return (

@@ -1,6 +1,6 @@
-import { formatCount } from '@/src/presets/formatCount';
 import type { UserPreset } from '@/src/presets/preset';
 import { UNFILTERED_QUERY } from '@/src/presets/presetQuery';
+import { formatCount } from '@/src/utils/formatCount';
 
 import type { ActionContext, WriteActions } from './libraryState';
 import { getLivePatch } from './loadedPreset';

@@ -1,5 +1,5 @@
-import { clampNumber } from '@/src/patch/parameter';
-import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/storage/settingsRepository';
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/patch/formulas';
+import { clampNumber } from '@/src/utils/numbers';
 
 const MS_PER_MINUTE = 60_000;
 const MAX_TAP_INTERVAL_MS = MS_PER_MINUTE / MIN_TEMPO_BPM;

@@ -1,3 +1,4 @@
+import { Curve } from '@/src/components/Curve';
 import { Graph } from '@/src/components/Graph';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import type { PairIndex } from '@/src/patch/patch';
@@ -5,7 +6,6 @@ import { useParameterValue } from '@/src/state/patchHooks';
 import { useColors, type TintName } from '@/src/theme/colors';
 
 import { panelStyles } from '../panelStyles';
-import { Curve } from './Curve';
 import { createEnvelopePoints } from './curves';
 
 export function EnvelopeGraph({

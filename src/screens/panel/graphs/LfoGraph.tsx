@@ -1,17 +1,13 @@
+import { Curve } from '@/src/components/Curve';
 import { Graph } from '@/src/components/Graph';
 import { getSyncPeriodSeconds } from '@/src/patch/formulas';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import type { PairIndex } from '@/src/patch/patch';
-import {
-  useIsToggleOn,
-  useParameterValue,
-  useSelectedOption,
-  useTempoBpm,
-} from '@/src/state/patchHooks';
+import { useIsToggleOn, useParameterValue, useSelectedOption } from '@/src/state/patchHooks';
+import { useTempoBpm } from '@/src/state/storeHooks';
 import { useColors } from '@/src/theme/colors';
 
 import { panelStyles } from '../panelStyles';
-import { Curve } from './Curve';
 import { createLfoPoints } from './curves';
 
 /** The graph shows the whole cycles that cover about this much time, and at least one. */

@@ -1,9 +1,9 @@
 import Svg from 'react-native-svg';
 
+import { Curve } from '@/src/components/Curve';
 import type { LfoShape } from '@/src/patch/patch';
 import { useColors } from '@/src/theme/colors';
 
-import { Curve } from './Curve';
 import { createLfoPoints } from './curves';
 
 const CURVE_SIZE = { width: 16, height: 12 };

@@ -1,3 +1,4 @@
+import { Curve } from '@/src/components/Curve';
 import { Graph } from '@/src/components/Graph';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import { useParameterValue, useSelectedOption } from '@/src/state/patchHooks';
@@ -5,7 +6,6 @@ import { useColors } from '@/src/theme/colors';
 import { SPACING } from '@/src/theme/metrics';
 
 import { panelStyles } from '../panelStyles';
-import { Curve } from './Curve';
 import { createNoisePoints } from './curves';
 
 /** The noise at its level, over a faint trace at full level. */

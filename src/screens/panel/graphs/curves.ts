@@ -1,15 +1,10 @@
 // The curves that the panel draws, as points in a unit square with y pointing up.
-import { createPolylinePath, type Point } from '@/src/components/svgPaths';
-import type { Size } from '@/src/layout/layout';
+import type { Point } from '@/src/components/svgPaths';
 import type { Envelope, LfoShape, NoiseMode } from '@/src/patch/patch';
 
 const CURVE_SEGMENT_COUNT = 48;
 const SUSTAIN_WIDTH = 0.2;
 const ENVELOPE_CURVATURE = 5;
-
-export function createCurvePath(points: readonly Point[], { width, height }: Size): string {
-  return createPolylinePath(points.map(([x, y]) => [x * width, (1 - y) * height]));
-}
 
 function sampleCurve(getPoint: (progress: number) => Point): Point[] {
   return Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) =>

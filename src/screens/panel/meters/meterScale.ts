@@ -1,4 +1,4 @@
-import { clampNumber } from '@/src/patch/parameter';
+import { clampNumber } from '@/src/utils/numbers';
 
 const FLOOR_DECIBELS = -60;
 

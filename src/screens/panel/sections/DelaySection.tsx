@@ -9,12 +9,13 @@ import {
 } from '@/src/patch/formulas';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import { getOtherIndex, type PairIndex } from '@/src/patch/patch';
-import { useIsToggleOn, useSelectedOption, useTempoBpm } from '@/src/state/patchHooks';
+import { ParameterKnob } from '@/src/screens/controls/ParameterKnob';
+import { PowerSwitch } from '@/src/screens/controls/PowerSwitch';
+import { TogglePill } from '@/src/screens/controls/TogglePill';
+import { useIsToggleOn, useSelectedOption } from '@/src/state/patchHooks';
+import { useTempoBpm } from '@/src/state/storeHooks';
 import type { TintName } from '@/src/theme/colors';
 
-import { ParameterKnob } from '../controls/ParameterKnob';
-import { PowerSwitch } from '../controls/PowerSwitch';
-import { TogglePill } from '../controls/TogglePill';
 import { EchoGraph } from '../graphs/EchoGraph';
 import { panelStyles } from '../panelStyles';
 import { SectionCard, SectionHeader, type Arrangement } from './Section';

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import type { NumberParameter } from '@/src/patch/parameter';
+import { ParameterKnob } from '@/src/screens/controls/ParameterKnob';
 import type { TintName } from '@/src/theme/colors';
 import { SPACING } from '@/src/theme/metrics';
 
-import { ParameterKnob } from '../controls/ParameterKnob';
 import { panelStyles } from '../panelStyles';
 import { SectionCard } from './Section';
 

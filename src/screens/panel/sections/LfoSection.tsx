@@ -6,13 +6,13 @@ import { getOption } from '@/src/patch/parameter';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import type { PairIndex } from '@/src/patch/patch';
 import { listRoutes } from '@/src/patch/routes';
-import { formatCount } from '@/src/presets/formatCount';
+import { ParameterKnob } from '@/src/screens/controls/ParameterKnob';
+import { ParameterSegments } from '@/src/screens/controls/ParameterSegments';
+import { TogglePill } from '@/src/screens/controls/TogglePill';
 import { useIsToggleOn, usePatchStore } from '@/src/state/patchHooks';
 import { SPACING } from '@/src/theme/metrics';
+import { formatCount } from '@/src/utils/formatCount';
 
-import { ParameterKnob } from '../controls/ParameterKnob';
-import { ParameterSegments } from '../controls/ParameterSegments';
-import { TogglePill } from '../controls/TogglePill';
 import { LfoGraph } from '../graphs/LfoGraph';
 import { LfoShapeIcon } from '../graphs/LfoShapeIcon';
 import { panelStyles } from '../panelStyles';

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import type { NoiseMode } from '@/src/patch/patch';
+import { ParameterKnob } from '@/src/screens/controls/ParameterKnob';
+import { ParameterSegments } from '@/src/screens/controls/ParameterSegments';
 import { useSelectedOption } from '@/src/state/patchHooks';
 
-import { ParameterKnob } from '../controls/ParameterKnob';
-import { ParameterSegments } from '../controls/ParameterSegments';
 import { NoiseGraph } from '../graphs/NoiseGraph';
 import { panelStyles } from '../panelStyles';
 import { LevelCard } from './LevelCard';

@@ -4,12 +4,12 @@ import { useLayout } from '@/src/layout/LayoutContext';
 import type { NumberParameter } from '@/src/patch/parameter';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import type { PairIndex } from '@/src/patch/patch';
+import { ParameterKnob } from '@/src/screens/controls/ParameterKnob';
+import { ParameterSegments } from '@/src/screens/controls/ParameterSegments';
+import { PowerSwitch } from '@/src/screens/controls/PowerSwitch';
 import { useIsToggleOn } from '@/src/state/patchHooks';
 import { OSCILLATOR_TINT_NAMES, useColors } from '@/src/theme/colors';
 
-import { ParameterKnob } from '../controls/ParameterKnob';
-import { ParameterSegments } from '../controls/ParameterSegments';
-import { PowerSwitch } from '../controls/PowerSwitch';
 import { EnvelopeGraph } from '../graphs/EnvelopeGraph';
 import { PartialGraph } from '../graphs/PartialGraph';
 import { panelStyles } from '../panelStyles';

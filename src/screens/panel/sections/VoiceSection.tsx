@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { PARAMETERS } from '@/src/patch/parameterTable';
+import { ParameterKnob } from '@/src/screens/controls/ParameterKnob';
+import { ParameterSegments } from '@/src/screens/controls/ParameterSegments';
 import { useSelectedOption } from '@/src/state/patchHooks';
 
-import { ParameterKnob } from '../controls/ParameterKnob';
-import { ParameterSegments } from '../controls/ParameterSegments';
 import type { MeterStore } from '../meters/meterStore';
 import { VoiceCount, VoiceIndicators } from '../meters/VoiceActivity';
 import { panelStyles } from '../panelStyles';

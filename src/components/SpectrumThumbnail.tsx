@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { PartialBars } from '@/src/components/PartialBars';
 import type { PresetThumbnail } from '@/src/presets/preset';
 import { useColors } from '@/src/theme/colors';
 import { RADII } from '@/src/theme/metrics';
+
+import { PartialBars } from './PartialBars';
 
 const PLOT_SIZE = { width: 38, height: 24 };
 

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { ValueStepper } from '@/src/components/ValueStepper';
 import { formatNumber } from '@/src/patch/formatValue';
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/patch/formulas';
 import { useServices } from '@/src/services/ServicesContext';
 import { useSetting } from '@/src/state/standalone/standaloneHooks';
-import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/storage/settingsRepository';
 import { useColors } from '@/src/theme/colors';
 
 interface TempoStepperProps {

@@ -1,7 +1,7 @@
 import { NumberEntry } from '@/src/components/NumberEntry';
 import type { NumberSpec } from '@/src/patch/formatValue';
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/patch/formulas';
 import { useSetting } from '@/src/state/standalone/standaloneHooks';
-import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/storage/settingsRepository';
 
 const TEMPO_SPEC: NumberSpec = {
   unit: 'bpm',

@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Dialog } from '@/src/components/Dialog';
 import { DialogActions } from '@/src/components/DialogActions';
-import { Pill } from '@/src/components/Pill';
+import { Pill, PILL_ROW_GAP } from '@/src/components/Pill';
 import { PreselectedTextInput } from '@/src/components/PreselectedTextInput';
 import { TextField } from '@/src/components/TextField';
 import { getNameError } from '@/src/presets/naming';
 import { PRESET_CATEGORIES, type PresetLabel } from '@/src/presets/preset';
 import { SAVE_FAILURE_MESSAGE } from '@/src/state/library/writeActions';
 import { SPACING } from '@/src/theme/metrics';
-
-import { PILL_ROW_GAP } from './FilterBar';
 
 interface NameFormProps {
   initialLabel: PresetLabel;

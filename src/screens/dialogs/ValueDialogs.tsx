@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { Dialog } from '@/src/components/Dialog';
-import { TempoDialog } from '@/src/screens/settings/TempoDialog';
-import { TempoEntry } from '@/src/screens/settings/TempoEntry';
+import { TempoDialog } from '@/src/screens/tempo/TempoDialog';
+import { TempoEntry } from '@/src/screens/tempo/TempoEntry';
 import { useStores } from '@/src/state/StoresContext';
 
 import { ParameterEntryDialog } from './ParameterEntryDialog';

@@ -3,11 +3,12 @@ import { useRef, useState } from 'react';
 import type { KnobDragMode } from '@/src/components/KnobFace';
 import type { KnobGestureCallbacks } from '@/src/components/useKnobGesture';
 import { getParameterValue } from '@/src/patch/flatPatch';
-import { clampNumber, isDiscreteParameter, type Parameter } from '@/src/patch/parameter';
+import { isDiscreteParameter, type Parameter } from '@/src/patch/parameter';
 import { convertPositionToValue, convertValueToPosition, incrementValue } from '@/src/patch/taper';
 import { useServices } from '@/src/services/ServicesContext';
 import { useEditGesture } from '@/src/state/patchHooks';
 import { useStores } from '@/src/state/StoresContext';
+import { clampNumber } from '@/src/utils/numbers';
 
 /** Turns a knob's gestures into edits of `parameter`. */
 export function useKnobEditing(parameter: Parameter, openEntry: () => void) {

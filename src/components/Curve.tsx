@@ -1,16 +1,20 @@
 import { Path } from 'react-native-svg';
 
-import type { Point } from '@/src/components/svgPaths';
 import type { Size } from '@/src/layout/layout';
 
-import { createCurvePath } from './curves';
+import { createPolylinePath, type Point } from './svgPaths';
 
 interface CurveProps {
+  /** In a unit square with y pointing up. */
   points: readonly Point[];
   size: Size;
   color: string;
   fill?: string;
   strokeWidth?: number;
+}
+
+function createCurvePath(points: readonly Point[], { width, height }: Size): string {
+  return createPolylinePath(points.map(([x, y]) => [x * width, (1 - y) * height]));
 }
 
 export function Curve({ points, size, color, fill = 'none', strokeWidth = 2 }: CurveProps) {

@@ -14,8 +14,8 @@ import {
   type NumberParameter,
 } from '@/src/patch/parameter';
 import { convertValueToPosition } from '@/src/patch/taper';
-import { useParameterValue, usePatchNumbers, useTempoBpm } from '@/src/state/patchHooks';
-import { useStores } from '@/src/state/StoresContext';
+import { useParameterValue, usePatchNumbers } from '@/src/state/patchHooks';
+import { useOpenValueDialog, useTempoBpm } from '@/src/state/storeHooks';
 import type { TintName } from '@/src/theme/colors';
 
 import { useKnobEditing } from './useKnobEditing';
@@ -35,7 +35,7 @@ interface ParameterKnobProps {
 /** Only the face subscribes to the value, since each render of the detector updates native gestures. */
 export const ParameterKnob = memo(function ParameterKnob(props: ParameterKnobProps) {
   const { parameter } = props;
-  const { openDialog } = useStores().valueDialogStore.getState();
+  const openDialog = useOpenValueDialog();
   const editing = useKnobEditing(parameter, () => openDialog({ kind: 'parameter', parameter }));
   const gesture = useKnobGesture(editing.gestureCallbacks);
 

@@ -1,0 +1,5 @@
+import type { PairIndex } from '@/src/patch/patch';
+
+export interface PanelProps {
+  onEditPartials: (oscillatorIndex: PairIndex) => void;
+}
