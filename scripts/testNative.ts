@@ -81,7 +81,6 @@ function runConfiguration(name: string): void {
 }
 
 const requestedNames = process.argv.slice(2);
+const configurationNames = requestedNames.length > 0 ? requestedNames : DEFAULT_CONFIGURATION_NAMES;
 process.env.GTEST_BRIEF ??= '1';
-(requestedNames.length > 0 ? requestedNames : DEFAULT_CONFIGURATION_NAMES).forEach(
-  runConfiguration,
-);
+configurationNames.forEach(runConfiguration);

@@ -101,7 +101,7 @@ export function createKeyTouches() {
   return { pressKey, cancelAll, stateManager };
 }
 
-export function getLitNotes() {
+export function getHighlightedNotes() {
   advanceAnimations();
   return screen
     .getAllByTestId(/^key-highlight/)

@@ -26,7 +26,7 @@ export interface ParameterGesture {
 }
 
 /** What an Audio Unit host does with an instance. */
-export interface HostControls {
+interface HostControls {
   setTransport(transport: HostTransport): void;
   automateParameter(address: number, value: number, rampSeconds?: number): void;
   sendMidi(message: MidiMessage): void;

@@ -1,4 +1,5 @@
 import { INIT_FLAT_PATCH, type ParameterChange } from '@/src/patch/flatPatch';
+import { INIT_PRESET_NAME } from '@/src/presets/preset';
 import type { EnginePatch, PatchMetadata, SynthEngineEvents } from '@/src/services/SynthEngine';
 
 import type { TypedEmitter } from './TypedEmitter';
@@ -10,7 +11,7 @@ export class PreviewPatch {
   private patch: EnginePatch = {
     ...INIT_FLAT_PATCH,
     presetId: '',
-    presetName: 'Init',
+    presetName: INIT_PRESET_NAME,
     hasUnsavedChanges: false,
   };
 

@@ -1,3 +1,4 @@
+import { DEFAULT_TEMPO_BPM } from '@/src/patch/formulas';
 import type { MeterLevels, SynthEngineEvents } from '@/src/services/SynthEngine';
 
 import { PreviewAudioSession } from './PreviewAudioSession';
@@ -18,7 +19,7 @@ export function createPreviewEngine(): PreviewEngine {
   const patch = new PreviewPatch(connection, emitter);
 
   let levels: MeterLevels = { leftPeak: 0, rightPeak: 0, activeVoiceCount: 0 };
-  let fallbackTempoBpm = 120;
+  let fallbackTempoBpm = DEFAULT_TEMPO_BPM;
   let hostTempoBpm: number | null = null;
   let isBluetoothGranted = true;
 

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 
 import type { DeviceSimulation } from '@/dev/engine/PreviewEngine';
+import {
+  CONTROL_CHANGE_STATUS,
+  MAX_DATA_VALUE,
+  PROGRAM_CHANGE_STATUS,
+  SUSTAIN_CONTROLLER,
+} from '@/src/services/midiMessage';
 import type { MidiDevice, MidiMessage } from '@/src/services/SynthEngine';
 
 import { Checkbox } from './Checkbox';
 import { HoldChordCheckbox } from './HoldChordCheckbox';
 
-const CONTROL_CHANGE = 0xb0;
-const PROGRAM_CHANGE = 0xc0;
-const SUSTAIN_CONTROLLER = 64;
-const MAX_DATA_VALUE = 127;
 const DATA_VALUES = Array.from({ length: MAX_DATA_VALUE + 1 }, (_, value) => value);
 
 interface SimulatedDeviceProps {
@@ -46,7 +48,7 @@ function DeviceControls({ onSend }: { onSend: (message: MidiMessage) => void }) 
   const dataOptions = DATA_VALUES.map((value) => <option key={value}>{value}</option>);
 
   function sendControlChange(data1: number, data2: number) {
-    onSend({ status: CONTROL_CHANGE, data1, data2 });
+    onSend({ status: CONTROL_CHANGE_STATUS, data1, data2 });
   }
 
   return (
@@ -72,7 +74,7 @@ function DeviceControls({ onSend }: { onSend: (message: MidiMessage) => void }) 
         Program change
         <select
           onChange={({ target }) =>
-            onSend({ status: PROGRAM_CHANGE, data1: Number(target.value), data2: 0 })
+            onSend({ status: PROGRAM_CHANGE_STATUS, data1: Number(target.value), data2: 0 })
           }
         >
           {dataOptions}

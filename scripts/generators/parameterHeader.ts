@@ -1,5 +1,5 @@
 import { DIVISION_WHOLE_NOTES, MOD_DESTINATION_RANGES } from '@/src/patch/formulas';
-import { isDiscreteParameter } from '@/src/patch/parameter';
+import { getParameterName, isDiscreteParameter } from '@/src/patch/parameter';
 import { isParameter, PARAMETER_LIST, PARAMETERS } from '@/src/patch/parameterTable';
 import {
   DIVISIONS,
@@ -47,16 +47,15 @@ function formatAddressStruct(typeName: string, sections: readonly object[]): str
   const fieldLists = sections.map(listAddressFields);
   const members = fieldLists[0]?.map(([fieldName]) => `  int ${fieldName};`) ?? [];
   const rows = fieldLists.map((fields) => `{${fields.map(([, address]) => address).join(', ')}},`);
-  return [`struct ${typeName} {`, ...members, '};', formatArray(typeName, typeName, rows)].join(
-    '\n',
-  );
+  const lines = [`struct ${typeName} {`, ...members, '};', formatArray(typeName, typeName, rows)];
+  return lines.join('\n');
 }
 
 export function generateParameterHeader(): string {
   const rangeRows = PARAMETER_LIST.map((parameter) => {
-    const { address, section, label, min, max, defaultValue } = parameter;
+    const { address, min, max, defaultValue } = parameter;
     const fields = [min, max, defaultValue, isDiscreteParameter(parameter)];
-    return `{${fields.join(', ')}},  // ${address}: ${section} ${label}`;
+    return `{${fields.join(', ')}},  // ${address}: ${getParameterName(parameter)}`;
   });
   const divisionRows = DIVISIONS.map((name) => `${DIVISION_WHOLE_NOTES[name]},  // ${name}`);
   const modRangeRows = MOD_DESTINATIONS.map(

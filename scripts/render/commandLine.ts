@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { DEFAULT_TEMPO_BPM } from '@/src/patch/formulas';
+import { DEFAULT_TEMPO_BPM, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/patch/formulas';
 
 import { RenderError } from './RenderError';
 import type { RenderSettings } from './renderSequence';
@@ -22,7 +22,7 @@ const NUMBER_OPTIONS = {
   tempo: {
     description: 'BPM for LFO and delay sync',
     defaultValue: DEFAULT_TEMPO_BPM,
-    range: [20, 300],
+    range: [MIN_TEMPO_BPM, MAX_TEMPO_BPM],
     isInteger: false,
   },
   'tail-seconds': {

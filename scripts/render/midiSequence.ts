@@ -1,6 +1,15 @@
 import type { MidiEvent, MidiHeader } from 'midi-file';
 
-import { PITCH_BEND_CENTER } from '@/src/services/midiMessage';
+import {
+  CHANNEL_PRESSURE_STATUS,
+  CONTROL_CHANGE_STATUS,
+  KEY_PRESSURE_STATUS,
+  MAX_DATA_VALUE,
+  NOTE_OFF_STATUS,
+  NOTE_ON_STATUS,
+  PITCH_BEND_CENTER,
+  PITCH_BEND_STATUS,
+} from '@/src/services/midiMessage';
 import type { MidiMessage } from '@/src/services/SynthEngine';
 
 import { mergeTracks } from './mergeTracks';
@@ -11,7 +20,7 @@ const DEFAULT_MICROSECONDS_PER_BEAT = 500_000;
 const DROP_FRAME_RATE_CODE = 29;
 const DROP_FRAME_RATE_HZ = 30_000 / 1001;
 
-export interface TimedMidiMessage extends MidiMessage {
+interface TimedMidiMessage extends MidiMessage {
   timeSeconds: number;
 }
 
@@ -34,7 +43,7 @@ function getSecondsPerTick(header: MidiHeader, microsecondsPerBeat: number): num
 }
 
 function createMessage(status: number, data1: number, data2: number): MidiMessage {
-  if (![data1, data2].every((dataByte) => dataByte >= 0 && dataByte <= 127)) {
+  if (![data1, data2].every((dataByte) => dataByte >= 0 && dataByte <= MAX_DATA_VALUE)) {
     throw createInvalidMidiError(`a 0x${status.toString(16)} message lacks a data byte`);
   }
   return { status, data1, data2 };
@@ -44,18 +53,22 @@ function createMessage(status: number, data1: number, data2: number): MidiMessag
 function encodeEvent(event: MidiEvent): MidiMessage | undefined {
   switch (event.type) {
     case 'noteOff':
-      return createMessage(0x80 + event.channel, event.noteNumber, event.velocity);
+      return createMessage(NOTE_OFF_STATUS + event.channel, event.noteNumber, event.velocity);
     case 'noteOn':
-      return createMessage(0x90 + event.channel, event.noteNumber, event.velocity);
+      return createMessage(NOTE_ON_STATUS + event.channel, event.noteNumber, event.velocity);
     case 'noteAftertouch':
-      return createMessage(0xa0 + event.channel, event.noteNumber, event.amount);
+      return createMessage(KEY_PRESSURE_STATUS + event.channel, event.noteNumber, event.amount);
     case 'controller':
-      return createMessage(0xb0 + event.channel, event.controllerType, event.value);
+      return createMessage(
+        CONTROL_CHANGE_STATUS + event.channel,
+        event.controllerType,
+        event.value,
+      );
     case 'channelAftertouch':
-      return createMessage(0xd0 + event.channel, event.amount, 0);
+      return createMessage(CHANNEL_PRESSURE_STATUS + event.channel, event.amount, 0);
     case 'pitchBend': {
       const value = event.value + PITCH_BEND_CENTER;
-      return createMessage(0xe0 + event.channel, value % 128, Math.floor(value / 128));
+      return createMessage(PITCH_BEND_STATUS + event.channel, value % 128, Math.floor(value / 128));
     }
     default:
       return undefined;

@@ -32,9 +32,8 @@ function createArcPath(positions: readonly number[], radius: number): string {
   // A minimal length leaves a round dot where an arc would be empty.
   const end = Math.max(...positions, start + 0.002);
   const largeArcFlag = Number((end - start) * SWEEP_RADIANS > Math.PI);
-  const [startPoint, endPoint] = [start, end].map((position) =>
-    formatPoint(getDialPoint(position, radius)),
-  );
+  const startPoint = formatPoint(getDialPoint(start, radius));
+  const endPoint = formatPoint(getDialPoint(end, radius));
   return `M${startPoint}A${radius} ${radius} 0 ${largeArcFlag} 1 ${endPoint}`;
 }
 

@@ -54,18 +54,18 @@ function Bars({
   );
 }
 
-interface UnlitBarsProps extends Size {
+interface BackgroundBarsProps extends Size {
   barCount: number;
   color: string;
   isSegmented: boolean;
 }
 
-const UnlitBars = memo(function UnlitBars({
+const BackgroundBars = memo(function BackgroundBars({
   width,
   height,
   barCount,
   ...barProps
-}: UnlitBarsProps) {
+}: BackgroundBarsProps) {
   return <Bars size={{ width, height }} levels={Array(barCount).fill(1)} {...barProps} />;
 });
 
@@ -74,7 +74,12 @@ export function PartialBars({ size, levels, tint, isSegmented }: PartialBarsProp
   const soundingLevels = isSegmented ? levels.map(quantizeLofiLevel) : levels;
   return (
     <>
-      <UnlitBars {...size} barCount={levels.length} color={tint.faint} isSegmented={isSegmented} />
+      <BackgroundBars
+        {...size}
+        barCount={levels.length}
+        color={tint.faint}
+        isSegmented={isSegmented}
+      />
       <Bars size={size} levels={soundingLevels} color={tint.solid} isSegmented={isSegmented} />
     </>
   );

@@ -12,7 +12,7 @@ import { getTouchTargetStyle } from './touchTarget';
 /** Keeps the touch targets of pills in adjacent rows from overlapping. */
 export const PILL_ROW_GAP = 14;
 
-interface PillProps extends Omit<TapAreaProps, 'accessibilityLabel' | 'children'> {
+export interface PillProps extends Omit<TapAreaProps, 'accessibilityLabel' | 'children'> {
   /** Also the default `accessibilityLabel`. */
   label: string;
   accessibilityLabel?: string;

@@ -56,8 +56,9 @@ export function Sheet({
   useEffect(() => Keyboard.dismiss(), []);
 
   function revealFocusedField() {
-    if (focusedFieldOffset !== undefined)
+    if (focusedFieldOffset !== undefined) {
       scrollViewRef.current?.scrollTo({ y: focusedFieldOffset });
+    }
   }
   useEffect(revealFocusedField, [focusedFieldOffset]);
 

@@ -14,6 +14,7 @@ const FINE_SENSITIVITY = 0.1;
 /** A touch that stays within this distance is a tap or a long press. */
 const STATIONARY_DISTANCE = 4;
 const DOUBLE_TAP_DISTANCE = 30;
+const INITIAL_TOUCH = { startX: 0, startY: 0, startTimeMs: 0, previousY: 0, isStationary: true };
 
 export interface KnobGestureCallbacks {
   onDragStart: () => void;
@@ -38,8 +39,6 @@ export function useKnobGesture(callbacks: KnobGestureCallbacks) {
     [touch, onDragStart, onDrag, onDragEnd, onDoubleTap, onLongPress],
   );
 }
-
-const INITIAL_TOUCH = { startX: 0, startY: 0, startTimeMs: 0, previousY: 0, isStationary: true };
 
 function createKnobGesture(
   touch: SharedValue<typeof INITIAL_TOUCH>,

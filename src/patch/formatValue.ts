@@ -26,8 +26,9 @@ function formatDuration(durationMs: number): string {
 }
 
 function formatFrequency(frequencyHz: number): string {
-  if (frequencyHz >= 1000)
+  if (frequencyHz >= 1000) {
     return `${formatDecimal(frequencyHz / 1000, frequencyHz < 10_000 ? 2 : 1)} kHz`;
+  }
   return frequencyHz >= 10
     ? `${formatDecimal(frequencyHz, frequencyHz < 100 ? 1 : 0)} Hz`
     : `${frequencyHz.toFixed(2)} Hz`;

@@ -3,13 +3,13 @@ import { DIVISION_WHOLE_NOTES, getSyncedDelayTimeMs, getSyncPeriodSeconds } from
 import { getOption, type Parameter } from './parameter';
 import { PARAMETERS } from './parameterTable';
 import { DIVISIONS, type Division, type ModDestination } from './patch';
+import { CENTS_PER_SEMITONE } from './pitch';
 import { getModulationOffsets } from './routes';
 import { convertValueToPosition } from './taper';
 
 /** Returns the knob value that `value` reaches with `offset`, which is in the destination's unit. */
 type OffsetFunction = (value: number, offset: number, tempoBpm: number) => number;
 
-const CENTS_PER_SEMITONE = 100;
 const DIVISION_LENGTHS = DIVISIONS.map((division) => DIVISION_WHOLE_NOTES[division]);
 
 /** The fractional index in `DIVISIONS` of `division` stretched by `lengthRatio`. */

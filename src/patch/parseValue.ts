@@ -28,7 +28,7 @@ export const ENTRY_UNITS: Record<Unit, EntryUnit> = {
   bpm: createEntryUnit('BPM', 1),
 };
 
-export type ParsedEntry =
+type ParsedEntry =
   { isValid: true; value: number; isClamped: boolean } | { isValid: false; errorMessage: string };
 
 const ENTRY_PATTERN = /^([+-]?(?:\d+[.,]?\d*|[.,]\d+))([a-z%]*)$/;

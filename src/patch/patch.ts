@@ -79,7 +79,7 @@ export interface Envelope {
 export interface OscSettings {
   enabled: boolean;
   partialCount: PartialCount;
-  /** Always `MAX_PARTIAL_COUNT` levels; those above `partialCount` are kept but not sounded. */
+  /** Always `MAX_PARTIAL_COUNT` levels; only the first `partialCount` play. */
   partials: readonly number[];
   resolution: Resolution;
   level: number;

@@ -1,22 +1,6 @@
-import { clampNumber } from '@/src/utils/numbers';
-
-import type { FlatPatch, ParameterValues } from './flatPatch';
-import { PARAMETERS, type RouteSlotParameters } from './parameterTable';
-import { MAX_ROUTE_COUNT } from './patch';
-import { listRoutes } from './routes';
-
-/** Amounts are edited in steps of 0.1%. */
-const AMOUNT_STEPS_PER_UNIT = 1000;
-
-export function getRouteSlot(slotIndex: number): RouteSlotParameters {
-  const slot = PARAMETERS.routes[slotIndex];
-  if (!slot) throw new RangeError(`slotIndex ${slotIndex} is not in [0, ${MAX_ROUTE_COUNT})`);
-  return slot;
-}
-
-export function listUsedSlotIndices(values: ParameterValues): number[] {
-  return listRoutes(values).map(({ slotIndex }) => slotIndex);
-}
+import type { FlatPatch } from './flatPatch';
+import { PARAMETERS } from './parameterTable';
+import { getRouteSlot } from './routes';
 
 /** Prefers the slot after the last route, so that a new route appears at the end of the list. */
 export function findFreeSlotIndex(usedSlotIndices: readonly number[]): number | undefined {
@@ -46,21 +30,4 @@ export function createAddRouteEdit(patch: FlatPatch, slotIndex: number, routeId:
 
 export function createDeleteRouteEdit(patch: FlatPatch, slotIndex: number) {
   return createSlotEdit(patch, slotIndex, '');
-}
-
-function snapAmount(amount: number): number {
-  return Math.round(clampNumber(amount, -1, 1) * AMOUNT_STEPS_PER_UNIT) / AMOUNT_STEPS_PER_UNIT;
-}
-
-export function stepAmount(amount: number, direction: 1 | -1): number {
-  return snapAmount(amount + direction / AMOUNT_STEPS_PER_UNIT);
-}
-
-/** `position` is in [-1, 1]. The square law gives the middle third of a slider to amounts under 11%. */
-export function convertPositionToAmount(position: number): number {
-  return snapAmount(position * Math.abs(position));
-}
-
-export function convertAmountToPosition(amount: number): number {
-  return Math.sign(amount) * Math.sqrt(Math.abs(amount));
 }

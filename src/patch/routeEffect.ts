@@ -1,9 +1,8 @@
 import { formatDecimal, formatNumber, formatSignedDecimal } from './formatValue';
 import { MOD_DESTINATION_RANGES } from './formulas';
 import type { ModDestination, ModRoute } from './patch';
+import { CENTS_PER_SEMITONE } from './pitch';
 import { getSourceRange } from './routes';
-
-const CENTS_PER_SEMITONE = 100;
 
 /** `depth` is not negative, and is in the unit of `MOD_DESTINATION_RANGES`. */
 function formatDepth(destination: ModDestination, depth: number): string {

@@ -1,10 +1,10 @@
 import { getParameterValue, type ParameterValues } from './flatPatch';
 import { MOD_DESTINATION_RANGES } from './formulas';
 import { getOption } from './parameter';
-import { PARAMETERS } from './parameterTable';
-import type { ModDestination, ModRoute, ModSource } from './patch';
+import { PARAMETERS, type RouteSlotParameters } from './parameterTable';
+import { MAX_ROUTE_COUNT, type ModDestination, type ModRoute, type ModSource } from './patch';
 
-export interface SlottedRoute extends Omit<ModRoute, 'id'> {
+interface SlottedRoute extends Omit<ModRoute, 'id'> {
   slotIndex: number;
 }
 
@@ -12,7 +12,7 @@ type NumberRange = readonly [min: number, max: number];
 
 const BIPOLAR_SOURCES: readonly ModSource[] = ['lfo1', 'lfo2', 'keyTrack'];
 
-/** Every modulated knob lists the routes after each edit. */
+/** A cache, because every modulated knob lists the routes after each edit. */
 const routesByValues = new WeakMap<ParameterValues, readonly SlottedRoute[]>();
 
 /** The routes in the enabled slots, in slot order. */
@@ -34,6 +34,16 @@ function decodeRoutes(values: ParameterValues): SlottedRoute[] {
     });
   });
   return routes;
+}
+
+export function getRouteSlot(slotIndex: number): RouteSlotParameters {
+  const slot = PARAMETERS.routes[slotIndex];
+  if (!slot) throw new RangeError(`slotIndex ${slotIndex} is not in [0, ${MAX_ROUTE_COUNT})`);
+  return slot;
+}
+
+export function listUsedSlotIndices(values: ParameterValues): number[] {
+  return listRoutes(values).map(({ slotIndex }) => slotIndex);
 }
 
 export function getSourceRange(source: ModSource): NumberRange {

@@ -29,8 +29,9 @@ test('fine adjustment reaches tenths of a percent', () => {
 test('increments carry every parameter from its minimum to its maximum', () => {
   const finalValues = PARAMETER_LIST.map((parameter) => {
     let value = parameter.min;
-    for (let stepCount = 0; stepCount < 60; stepCount++)
+    for (let stepCount = 0; stepCount < 60; stepCount++) {
       value = incrementValue(parameter, value, 1);
+    }
     return value;
   });
 

@@ -47,7 +47,8 @@ function getNameSortKey(name: string): string {
 }
 
 function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 /** Date order is newest first; factory presets have no date and keep their program order. */
@@ -102,7 +103,8 @@ export function queryPresets(
 export function listCategories(presets: readonly PresetSummary[]): string[] {
   const usedCategories = new Set(presets.flatMap((preset) => preset.category ?? []));
   const standardCategories = PRESET_CATEGORIES.filter((category) => usedCategories.has(category));
-  return [...new Set([...standardCategories, ...[...usedCategories].sort()])];
+  standardCategories.forEach((category) => usedCategories.delete(category));
+  return [...standardCategories, ...[...usedCategories].sort()];
 }
 
 /** Wraps at both ends. If `presetId` is not listed, steps to the first or the last preset. */

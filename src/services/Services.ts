@@ -22,7 +22,7 @@ export interface StorageService {
   preferences: KeyValueStorage;
 }
 
-export interface ClipboardService {
+interface ClipboardService {
   /** Resolves to an empty string when the clipboard holds no text. */
   readText(): Promise<string>;
   writeText(text: string): Promise<void>;

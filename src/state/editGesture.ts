@@ -43,10 +43,10 @@ export function createEditGesture(store: PatchStore, engine: SynthEngine): EditG
 
   function end() {
     const { values } = store.getState().patch;
-    const isBackAtStart = findStep()?.changes.every(
+    const areValuesUnchanged = findStep()?.changes.every(
       ({ address, value }) => values[address] === value,
     );
-    if (isBackAtStart) removeStep();
+    if (areValuesUnchanged) removeStep();
     touchedAddresses.forEach((address) => engine.endParameterGesture(address));
     touchedAddresses.clear();
     gestureId = Symbol();

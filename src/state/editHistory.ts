@@ -1,6 +1,6 @@
 import type { FlatPatch, ParameterChange } from '@/src/patch/flatPatch';
 
-export const MAX_UNDO_STEP_COUNT = 200;
+const MAX_UNDO_STEP_COUNT = 200;
 
 export interface PatchEdit {
   changes: readonly ParameterChange[];

@@ -6,7 +6,7 @@ import {
   MOD_WHEEL_CONTROLLER,
   PITCH_BEND_CENTER,
   PITCH_BEND_STATUS,
-  RESET_CONTROLLERS_CONTROLLER,
+  RESET_ALL_CONTROLLER,
 } from '@/src/services/midiMessage';
 import type { MidiMessage, SynthEngine } from '@/src/services/SynthEngine';
 
@@ -29,7 +29,7 @@ export interface KeyboardState {
   trackMidiMessage(message: MidiMessage): void;
 }
 
-export type KeyboardStore = StoreApi<KeyboardState>;
+type KeyboardStore = StoreApi<KeyboardState>;
 
 export function createKeyboardStore(engine: SynthEngine): KeyboardStore {
   return createStore<KeyboardState>((set, get) => ({
@@ -56,8 +56,9 @@ export function createKeyboardStore(engine: SynthEngine): KeyboardStore {
       if (messageType === PITCH_BEND_STATUS) set({ pitchBend: (data2 << 7) | data1 });
       if (messageType !== CONTROL_CHANGE_STATUS) return;
       if (data1 === MOD_WHEEL_CONTROLLER) set({ modWheel: data2 });
-      if (data1 === RESET_CONTROLLERS_CONTROLLER)
+      if (data1 === RESET_ALL_CONTROLLER) {
         set({ modWheel: 0, pitchBend: PITCH_BEND_CENTER });
+      }
     },
   }));
 }

@@ -20,7 +20,7 @@ import {
 } from './editHistory';
 
 /** The preset that the live patch came from. */
-export interface PresetReference {
+interface PresetReference {
   /** An empty string when the patch belongs to no preset. */
   presetId: string;
   presetName: string;

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface Toast {
+interface Toast {
   kind: 'info' | 'success' | 'error';
   message: string;
 }
 
-export interface ToastState {
+interface ToastState {
   /** A new toast replaces the current one. */
   toast: Toast | null;
   showToast(kind: Toast['kind'], message: string): void;

@@ -22,7 +22,7 @@ const eventSchema = z.object({
 export type AnalyticsEvent = z.infer<typeof eventSchema>;
 
 /** The local event queue. Both methods throw if the write fails. */
-export interface AnalyticsRepository {
+interface AnalyticsRepository {
   /** Also drops events older than 7 days, and the oldest beyond `MAX_EVENT_COUNT`. */
   appendEvents(events: readonly AnalyticsEvent[]): void;
   clearEvents(): void;

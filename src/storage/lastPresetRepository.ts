@@ -7,7 +7,7 @@ import { patchSchema } from './patchSchema';
 import { createVersionedRecord, type VersionedRecord } from './versionedRecord';
 
 /** What the standalone app restores at launch. One record, so a draft always matches its preset. */
-export interface LastPreset {
+interface LastPreset {
   /** An empty string when the patch belongs to no preset. */
   presetId: string;
   presetName: string;

@@ -2,18 +2,14 @@ import { z } from 'zod';
 
 import type { NumberParameter } from '@/src/patch/parameter';
 import { PARAMETERS } from '@/src/patch/parameterTable';
-import {
-  MAX_PARTIAL_COUNT,
-  MAX_ROUTE_COUNT,
-  MOD_DESTINATIONS,
-  MOD_SOURCES,
-  PATCH_VERSION,
-  type Patch,
-} from '@/src/patch/patch';
+import { getPartialParameter } from '@/src/patch/partialEdits';
+import { MAX_PARTIAL_COUNT, MAX_ROUTE_COUNT, PATCH_VERSION, type Patch } from '@/src/patch/patch';
+import { getRouteSlot } from '@/src/patch/routes';
 
 const [oscillator] = PARAMETERS.osc;
 const [lfo] = PARAMETERS.lfo;
 const [delay] = PARAMETERS.delay;
+const route = getRouteSlot(0);
 
 function createRangeSchema({ min, max, isInteger }: NumberParameter) {
   return (isInteger ? z.int() : z.number()).min(min).max(max);
@@ -22,7 +18,7 @@ function createRangeSchema({ min, max, isInteger }: NumberParameter) {
 const oscillatorSchema = z.object({
   enabled: z.boolean(),
   partialCount: z.literal(oscillator.partialCount.options),
-  partials: z.array(z.number().min(0).max(1)).length(MAX_PARTIAL_COUNT),
+  partials: z.array(createRangeSchema(getPartialParameter(0, 0))).length(MAX_PARTIAL_COUNT),
   resolution: z.literal(oscillator.resolution.options),
   level: createRangeSchema(oscillator.level),
   coarse: createRangeSchema(oscillator.coarse),
@@ -57,9 +53,9 @@ const delaySchema = z.object({
 
 const routeSchema = z.object({
   id: z.string(),
-  source: z.literal(MOD_SOURCES),
-  destination: z.literal(MOD_DESTINATIONS),
-  amount: z.number().min(-1).max(1),
+  source: z.literal(route.source.options),
+  destination: z.literal(route.destination.options),
+  amount: createRangeSchema(route.amount),
 });
 
 export const patchSchema: z.ZodType<Patch> = z.object({

@@ -36,7 +36,7 @@ export interface PresetListing {
   unreadableIds: readonly string[];
 }
 
-export interface PresetIndex {
+interface PresetIndex {
   /** Brings the index up to date with the stored records. Throws if the keys cannot be listed. */
   reconcile(): PresetListing;
   /** Makes the next `reconcile` validate the preset's record. */
@@ -93,11 +93,12 @@ export function createPresetIndex(storage: StorageService): PresetIndex {
     const entries: IndexEntry[] = [];
     const unreadableIds: string[] = [];
 
-    for (const id of new Set([
+    const ids = new Set([
       ...listPresetIds(storage.presets),
       ...listExpectedIds(),
       ...invalidatedIds,
-    ])) {
+    ]);
+    for (const id of ids) {
       const json = readJson(id);
       const entry = invalidatedIds.delete(id) ? undefined : previousEntriesById.get(id);
       if (entry && isEntryCurrent(entry, json)) {

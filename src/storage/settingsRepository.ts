@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DEFAULT_TEMPO_BPM, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/patch/formulas';
+import { MAX_DATA_VALUE } from '@/src/services/midiMessage';
 import type { KeyValueStorage } from '@/src/services/Services';
 import type { BufferFrames } from '@/src/services/SynthEngine';
 
@@ -11,7 +12,7 @@ export const MIDI_CHANNEL_COUNT = 16;
 export const BUFFER_FRAME_OPTIONS: readonly BufferFrames[] = [128, 256, 512];
 
 const controllerAssignmentSchema = z.object({
-  controller: z.int().min(0).max(127),
+  controller: z.int().min(0).max(MAX_DATA_VALUE),
   address: z.int().nonnegative(),
 });
 

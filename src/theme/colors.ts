@@ -20,18 +20,14 @@ export interface Tint {
   text: string;
   /** The background of a selected control. */
   fill: string;
-  /** The unlit part of a graph. */
+  /** The background of a notice, and the empty part of a bar. */
   faint: string;
 }
 
 /** `hexColor` has the form `#RRGGBB`. */
 export function applyAlpha(hexColor: string, alpha: number): string {
-  return (
-    hexColor +
-    Math.round(alpha * 255)
-      .toString(16)
-      .padStart(2, '0')
-  );
+  const alphaByte = Math.round(alpha * 255);
+  return hexColor + alphaByte.toString(16).padStart(2, '0');
 }
 
 function createTint(solid: string, text: string): Tint {

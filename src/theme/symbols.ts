@@ -9,7 +9,6 @@ export type SymbolName =
   | 'chart.bar.xaxis'
   | 'checkmark'
   | 'checkmark.circle'
-  | 'chevron.down'
   | 'chevron.left'
   | 'chevron.right'
   | 'dial.low'

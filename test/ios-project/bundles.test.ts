@@ -89,15 +89,15 @@ describe.each([
   });
 });
 
-function holdsPackage({ modulePaths }, packageName) {
+function includesPackage({ modulePaths }, packageName) {
   return modulePaths.some((modulePath) => modulePath.includes(`/node_modules/${packageName}/`));
 }
 
 test('only the app bundle holds expo-router', () => {
-  expect(holdsPackage(bundles.app, 'expo-router')).toBe(true);
-  expect(holdsPackage(bundles.extension, 'expo-router')).toBe(false);
+  expect(includesPackage(bundles.app, 'expo-router')).toBe(true);
+  expect(includesPackage(bundles.extension, 'expo-router')).toBe(false);
 });
 
 test('the extension bundle holds no package whose native code the extension omits', () => {
-  expect(APP_ONLY_PACKAGES.filter((name) => holdsPackage(bundles.extension, name))).toEqual([]);
+  expect(APP_ONLY_PACKAGES.filter((name) => includesPackage(bundles.extension, name))).toEqual([]);
 });

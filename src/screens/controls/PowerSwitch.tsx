@@ -6,22 +6,20 @@ import type { ToggleParameter } from '@/src/patch/parameter';
 import { useColors, type TintName } from '@/src/theme/colors';
 import { MIN_TOUCH_SIZE } from '@/src/theme/metrics';
 
-import { useSwitchProps } from './useSwitchProps';
+import { useParameterSwitch } from './useParameterSwitch';
 
 const DIAMETER = 30;
 const OVERHANG = (MIN_TOUCH_SIZE - DIAMETER) / 2;
 
-/** A filled circle when on, and an outline when off. */
-export function PowerSwitch({
-  parameter,
-  tintName,
-}: {
+interface PowerSwitchProps {
   parameter: ToggleParameter;
   tintName: TintName;
-}) {
+}
+
+/** A filled circle when on, and an outline when off. */
+export function PowerSwitch({ parameter, tintName }: PowerSwitchProps) {
   const colors = useColors();
-  const switchProps = useSwitchProps(parameter);
-  const isOn = switchProps['aria-checked'];
+  const { isOn, switchProps } = useParameterSwitch(parameter);
   const tint = colors.tints[tintName];
   return (
     <TapArea {...switchProps} style={styles.target}>

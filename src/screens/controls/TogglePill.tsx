@@ -2,7 +2,7 @@ import { Pill } from '@/src/components/Pill';
 import type { ToggleParameter } from '@/src/patch/parameter';
 import type { TintName } from '@/src/theme/colors';
 
-import { useSwitchProps } from './useSwitchProps';
+import { useParameterSwitch } from './useParameterSwitch';
 
 interface TogglePillProps {
   parameter: ToggleParameter;
@@ -11,13 +11,6 @@ interface TogglePillProps {
 }
 
 export function TogglePill({ parameter, ...pillProps }: TogglePillProps) {
-  const switchProps = useSwitchProps(parameter);
-  return (
-    <Pill
-      label={parameter.label}
-      isSelected={switchProps['aria-checked']}
-      {...switchProps}
-      {...pillProps}
-    />
-  );
+  const { isOn, switchProps } = useParameterSwitch(parameter);
+  return <Pill label={parameter.label} isSelected={isOn} {...switchProps} {...pillProps} />;
 }

@@ -19,12 +19,12 @@ export function LibraryDialogs() {
           <ImportSheet request={importRequest} />
         </Portal>
       )}
-      {dialog && <OpenDialog dialog={dialog} />}
+      {dialog && <ActiveDialog dialog={dialog} />}
     </>
   );
 }
 
-function OpenDialog({ dialog }: { dialog: LibraryDialog }) {
+function ActiveDialog({ dialog }: { dialog: LibraryDialog }) {
   const presetName = usePatchStore((state) => state.presetName);
   const { loadedPresetOrigin, closeDialog, savePresetAs, renamePreset, deletePreset } =
     useLibraryStore((state) => state);

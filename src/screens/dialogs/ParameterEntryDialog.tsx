@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Dialog } from '@/src/components/Dialog';
-import { DialogActions } from '@/src/components/DialogActions';
 import { NumberEntry } from '@/src/components/NumberEntry';
-import { Pill } from '@/src/components/Pill';
+import { OptionDialog } from '@/src/components/OptionDialog';
 import {
   getParameterName,
   type ChoiceParameter,
@@ -11,7 +8,6 @@ import {
 } from '@/src/patch/parameter';
 import { MidiLearnControl } from '@/src/screens/midi-learn/MidiLearnControl';
 import { useParameterValue, usePatchStore } from '@/src/state/patchHooks';
-import { SPACING } from '@/src/theme/metrics';
 
 interface ParameterEntryDialogProps {
   parameter: NumberParameter | ChoiceParameter;
@@ -22,46 +18,36 @@ interface ParameterEntryDialogProps {
 export function ParameterEntryDialog({ parameter, onClose }: ParameterEntryDialogProps) {
   const value = useParameterValue(parameter);
   const setParameter = usePatchStore((state) => state.setParameter);
-  const midiLearnControl = <MidiLearnControl parameter={parameter} />;
+  const title = getParameterName(parameter);
+
+  function changeValue(newValue: number) {
+    setParameter(parameter.address, newValue);
+  }
 
   function submitValue(newValue: number) {
-    setParameter(parameter.address, newValue);
+    changeValue(newValue);
     onClose();
   }
 
+  if (parameter.kind === 'choice') {
+    return (
+      <OptionDialog
+        title={title}
+        options={parameter.optionLabels.map((label, index) => ({ value: index, label }))}
+        selectedValue={value}
+        onSelect={changeValue}
+        onDismiss={onClose}
+      >
+        <MidiLearnControl parameter={parameter} />
+      </OptionDialog>
+    );
+  }
+
   return (
-    <Dialog
-      title={getParameterName(parameter)}
-      hasTextEntry={parameter.kind === 'number'}
-      onDismiss={onClose}
-    >
-      {parameter.kind === 'number' ? (
-        <NumberEntry spec={parameter} value={value} onSubmit={submitValue} onCancel={onClose}>
-          {midiLearnControl}
-        </NumberEntry>
-      ) : (
-        <>
-          <View style={styles.options}>
-            {parameter.optionLabels.map((label, index) => (
-              <Pill
-                key={label}
-                label={label}
-                height={36}
-                isSelected={index === value}
-                onTap={() => submitValue(index)}
-                style={styles.option}
-              />
-            ))}
-          </View>
-          {midiLearnControl}
-          <DialogActions actions={[{ label: 'Done', onTap: onClose }]} />
-        </>
-      )}
+    <Dialog title={title} hasTextEntry onDismiss={onClose}>
+      <NumberEntry spec={parameter} value={value} onSubmit={submitValue} onCancel={onClose}>
+        <MidiLearnControl parameter={parameter} />
+      </NumberEntry>
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-  option: { flexGrow: 1 },
-});

@@ -39,17 +39,17 @@ function FrameContent({ navigation, children }: InstrumentFrameProps) {
   const isPlugin = useServices().mode === 'plugin';
   const [keyboardPreference, setKeyboardPreference] = useState<boolean | null>(null);
 
-  const hasRoomForBoth = layout.height >= MIN_HEIGHT_FOR_PANEL_AND_KEYBOARD;
-  const isCollapsible = isPlugin || !hasRoomForBoth;
+  const canShowPanelAndKeyboard = layout.height >= MIN_HEIGHT_FOR_PANEL_AND_KEYBOARD;
+  const isCollapsible = isPlugin || !canShowPanelAndKeyboard;
   const isKeyboardRequested =
     !isCollapsible || (keyboardPreference ?? layout.variant !== 'compact');
   const isKeyboardVisible =
-    isKeyboardRequested && (hasRoomForBoth || navigation.overlayName === null);
-  const isPanelVisible = hasRoomForBoth || !isKeyboardVisible;
+    isKeyboardRequested && (canShowPanelAndKeyboard || navigation.overlayName === null);
+  const isPanelVisible = canShowPanelAndKeyboard || !isKeyboardVisible;
 
   function toggleKeyboard() {
     setKeyboardPreference(!isKeyboardVisible);
-    if (!hasRoomForBoth) navigation.closeOverlay();
+    if (!canShowPanelAndKeyboard) navigation.closeOverlay();
   }
 
   return (

@@ -7,14 +7,13 @@ import { connectStores, createStores } from '@/src/state/stores';
 import { StoresContext } from '@/src/state/StoresContext';
 import { ColorsContext, useSystemColors } from '@/src/theme/colors';
 
-/** Creates the stores of one instrument and provides them, with `services`, to its screens. */
-export function InstrumentProviders({
-  services,
-  children,
-}: {
+interface InstrumentProvidersProps {
   services: Services;
   children: ReactNode;
-}) {
+}
+
+/** Creates the stores of one instrument and provides them, with `services`, to its screens. */
+export function InstrumentProviders({ services, children }: InstrumentProvidersProps) {
   const colors = useSystemColors();
   const [stores] = useState(() => createStores(services));
   useEffect(() => connectStores(stores, services), [stores, services]);

@@ -16,9 +16,10 @@ import { TEXT_STYLES } from '@/src/theme/typography';
 import { ImportPreview } from './ImportPreview';
 import { ImportWarnings } from './ImportWarnings';
 import { SheetTextField } from './SheetTextField';
-import { useImportForm } from './useImportForm';
+import { useImportForm, type ImportFailure } from './useImportForm';
 
 const MAX_WIDTH = 640;
+const UNSAVED_TEXT_MESSAGE = 'What you typed here hasn’t been saved.';
 
 /** Render inside a `Portal`. */
 export function ImportSheet({ request }: { request: ImportRequest }) {
@@ -67,13 +68,7 @@ export function ImportSheet({ request }: { request: ImportRequest }) {
               style={styles.sourceButton}
             />
           </View>
-          {readFailure && (
-            <Notice
-              tintName="destructive"
-              title={readFailure.title}
-              messages={[readFailure.message]}
-            />
-          )}
+          {readFailure && <FailureNotice {...readFailure} />}
           <SheetTextField
             accessibilityLabel="Preset XML"
             placeholder={'<preset version="1">…</preset>'}
@@ -86,13 +81,7 @@ export function ImportSheet({ request }: { request: ImportRequest }) {
             onFocusChange={setFocusedFieldOffset}
             style={[styles.textArea, isShort && styles.shortTextArea]}
           />
-          {parseFailure && (
-            <Notice
-              tintName="destructive"
-              title={parseFailure.title}
-              messages={[parseFailure.message]}
-            />
-          )}
+          {parseFailure && <FailureNotice {...parseFailure} />}
           {imported && (
             <>
               <ImportPreview preset={imported.preset} />
@@ -125,7 +114,7 @@ export function ImportSheet({ request }: { request: ImportRequest }) {
       {isConfirmingDiscard && (
         <ConfirmationDialog
           title="Discard this import?"
-          message="What you typed here hasn’t been saved."
+          message={UNSAVED_TEXT_MESSAGE}
           confirmLabel="Discard"
           onConfirm={closeImport}
           onDismiss={() => setIsConfirmingDiscard(false)}
@@ -134,7 +123,7 @@ export function ImportSheet({ request }: { request: ImportRequest }) {
       {pendingText !== undefined && (
         <ConfirmationDialog
           title="Replace this import?"
-          message="What you typed here hasn’t been saved."
+          message={UNSAVED_TEXT_MESSAGE}
           confirmLabel="Replace"
           onConfirm={() => form.replaceText(pendingText)}
           onDismiss={form.clearPendingText}
@@ -142,6 +131,10 @@ export function ImportSheet({ request }: { request: ImportRequest }) {
       )}
     </>
   );
+}
+
+function FailureNotice({ title, message }: ImportFailure) {
+  return <Notice tintName="destructive" title={title} messages={[message]} />;
 }
 
 const styles = StyleSheet.create({

@@ -15,7 +15,7 @@ import { useLibraryStore } from '@/src/state/library/useLibraryStore';
 import { SAVE_FAILURE_MESSAGE } from '@/src/state/library/writeActions';
 import { useStableCallback } from '@/src/utils/useStableCallback';
 
-interface ImportFailure {
+export interface ImportFailure {
   title: string;
   message: string;
 }

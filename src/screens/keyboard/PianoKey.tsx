@@ -2,26 +2,27 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/src/components/AppText';
+import { SEMITONES_PER_OCTAVE } from '@/src/patch/pitch';
 import { useColors } from '@/src/theme/colors';
 import { RADII, SHADOWS, SPACING } from '@/src/theme/metrics';
 
-import { BLACK_KEY_LENGTH, formatNote, SEMITONES_PER_OCTAVE, type KeyShape } from './keyGeometry';
+import { BLACK_KEY_LENGTH, formatNote, type KeyShape } from './keyGeometry';
 
-/** The front edge. A lit key covers it, and so looks pressed. */
+/** The front edge. The highlight covers it, so the key looks pressed. */
 const EDGE_HEIGHT = 4;
 
 interface PianoKeyProps {
   shape: KeyShape;
   note: number;
-  litNotes: DerivedValue<number[]>;
+  highlightedNotes: DerivedValue<number[]>;
   onAccessibilityTap: () => void;
 }
 
-export function PianoKey({ shape, note, litNotes, onAccessibilityTap }: PianoKeyProps) {
+export function PianoKey({ shape, note, highlightedNotes, onAccessibilityTap }: PianoKeyProps) {
   const colors = useColors();
   const { isBlack, left, width } = shape;
   const highlightStyle = useAnimatedStyle(() => ({
-    opacity: litNotes.get().includes(note) ? 1 : 0,
+    opacity: highlightedNotes.get().includes(note) ? 1 : 0,
   }));
   const layerStyle = [styles.layer, isBlack ? styles.blackLayer : styles.whiteLayer];
   const edgeColor = isBlack ? colors.blackKeyEdge : colors.whiteKeyEdge;
@@ -63,7 +64,7 @@ export function PianoKey({ shape, note, litNotes, onAccessibilityTap }: PianoKey
         style={[
           layerStyle,
           { backgroundColor: colors.tints.accent.solid },
-          // The border separates a lit black key from lit white keys beside it.
+          // The border separates the highlights of a black key and the white keys beside it.
           isBlack && { borderWidth: 1.5, borderTopWidth: 0, borderColor: faceColor },
           highlightStyle,
         ]}

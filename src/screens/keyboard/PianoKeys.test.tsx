@@ -7,7 +7,7 @@ import {
   createKeyTouches,
   getCalledNotes,
   getKeyPoint,
-  getLitNotes,
+  getHighlightedNotes,
   renderKeyboard,
 } from '@/test/keyboardHarness';
 
@@ -57,7 +57,7 @@ test('each finger of a chord releases only its own note', () => {
   fingers[1].release();
 
   expect(getCalledNotes(engine.noteOff)).toEqual([64]);
-  expect(getLitNotes()).toEqual([60, 67]);
+  expect(getHighlightedNotes()).toEqual([60, 67]);
 });
 
 test('the gesture activates with the first finger and ends with the last', () => {
@@ -96,7 +96,7 @@ test('movement within a key does not retrigger it', () => {
 test('a finger that slips off the keys holds its note until it lifts', () => {
   const finger = touches.pressKey('C4');
   finger.moveTo({ x: 20, y: -30 });
-  expect(getLitNotes()).toEqual([60]);
+  expect(getHighlightedNotes()).toEqual([60]);
 
   finger.release();
   expect(getCalledNotes(engine.noteOff)).toEqual([60]);
@@ -106,12 +106,12 @@ test('a system gesture that cancels nine touches releases nine notes and leaves 
   ['C3', 'D3', 'E3', 'F3', 'G3', 'A3', 'B3', 'C4', 'D4'].forEach((label) =>
     touches.pressKey(label),
   );
-  expect(getLitNotes()).toHaveLength(9);
+  expect(getHighlightedNotes()).toHaveLength(9);
 
   touches.cancelAll();
 
   expect(getCalledNotes(engine.noteOff)).toEqual([48, 50, 52, 53, 55, 57, 59, 60, 62]);
-  expect(getLitNotes()).toEqual([]);
+  expect(getHighlightedNotes()).toEqual([]);
 });
 
 test('a key under two fingers releases when the last one lifts', () => {
@@ -157,7 +157,7 @@ test('collapsing the keyboard releases held keys', () => {
 test('keys light for incoming MIDI', () => {
   keyboard.emitEvent('activeNotesChanged', { notes: [21, 60, 61] });
 
-  expect(getLitNotes()).toEqual([60, 61]);
+  expect(getHighlightedNotes()).toEqual([60, 61]);
 });
 
 test('notes that started while the keyboard was collapsed are lit when it returns', () => {
@@ -165,14 +165,14 @@ test('notes that started while the keyboard was collapsed are lit when it return
   keyboard.emitEvent('activeNotesChanged', { notes: [64] });
   keyboard.showStrip();
 
-  expect(getLitNotes()).toEqual([64]);
+  expect(getHighlightedNotes()).toEqual([64]);
 });
 
 test('touches and incoming notes cause no render', () => {
   touches.pressKey('C4').moveTo(getKeyPoint('D4'));
   keyboard.emitEvent('activeNotesChanged', { notes: [62, 72] });
 
-  expect(getLitNotes()).toEqual([62, 72]);
+  expect(getHighlightedNotes()).toEqual([62, 72]);
   expect(keyboard.onRender).not.toHaveBeenCalled();
 });
 

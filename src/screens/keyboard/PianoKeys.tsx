@@ -36,12 +36,12 @@ function useActiveNotes() {
 /** VoiceOver reports an activation and no release, so its notes have a fixed duration. */
 function useTimedNotePlayer() {
   const { engine } = useServices();
-  const timeoutsByNote = useRef(new Map<number, ReturnType<typeof setTimeout>>());
+  const timeoutsByNoteRef = useRef(new Map<number, ReturnType<typeof setTimeout>>());
   return (note: number) => {
-    clearTimeout(timeoutsByNote.current.get(note));
+    clearTimeout(timeoutsByNoteRef.current.get(note));
     engine.noteOn(note, TIMED_NOTE_VELOCITY);
     const timeout = setTimeout(() => engine.noteOff(note), TIMED_NOTE_DURATION_MS);
-    timeoutsByNote.current.set(note, timeout);
+    timeoutsByNoteRef.current.set(note, timeout);
   };
 }
 
@@ -49,7 +49,7 @@ export function PianoKeys({ keys, lowestNote, size }: PianoKeysProps) {
   const { gesture, keyTouches } = useKeyGesture(keys, lowestNote, size);
   const activeNotes = useActiveNotes();
   const playTimedNote = useTimedNotePlayer();
-  const litNotes = useDerivedValue(() => [
+  const highlightedNotes = useDerivedValue(() => [
     ...activeNotes.get(),
     ...keyTouches.get().map(({ note }) => note),
   ]);
@@ -64,7 +64,7 @@ export function PianoKeys({ keys, lowestNote, size }: PianoKeysProps) {
               key={shape.semitoneOffset}
               shape={shape}
               note={note}
-              litNotes={litNotes}
+              highlightedNotes={highlightedNotes}
               onAccessibilityTap={() => playTimedNote(note)}
             />
           );

@@ -1,6 +1,6 @@
+import { SEMITONES_PER_OCTAVE } from '@/src/patch/pitch';
 import { clampNumber } from '@/src/utils/numbers';
 
-export const SEMITONES_PER_OCTAVE = 12;
 /** As a fraction of a white key's length. */
 export const BLACK_KEY_LENGTH = 0.6;
 export const MIN_LOWEST_OCTAVE = 0;

@@ -9,7 +9,7 @@ const PREFERRED_WHITE_KEY_WIDTH = 47;
 /** Each count ends the keyboard on a C, an E or a G. */
 const WHITE_KEY_COUNTS = [8, 10, 12, 15, 17, 19, 22, 24, 26, 29, 36];
 
-export interface StripMetrics {
+interface StripMetrics {
   /** Of the controls and the keys together, unless the strip is expanded. */
   height: number;
   /** The controls are beside the keys instead of above them. */

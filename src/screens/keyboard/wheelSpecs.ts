@@ -1,5 +1,6 @@
 import {
   CONTROL_CHANGE_STATUS,
+  MAX_DATA_VALUE,
   MOD_WHEEL_CONTROLLER,
   PITCH_BEND_CENTER,
   PITCH_BEND_STATUS,
@@ -40,9 +41,9 @@ export const PITCH_WHEEL: WheelSpec = {
 export const MOD_WHEEL: WheelSpec = {
   label: 'Mod',
   stateKey: 'modWheel',
-  maxValue: 127,
-  accessibilityStep: 127 / 10,
-  formatValue: (value) => `${Math.round((100 * value) / 127)}%`,
+  maxValue: MAX_DATA_VALUE,
+  accessibilityStep: MAX_DATA_VALUE / 10,
+  formatValue: (value) => `${Math.round((100 * value) / MAX_DATA_VALUE)}%`,
   createMessage: (value) => {
     'worklet';
     return { status: CONTROL_CHANGE_STATUS, data1: MOD_WHEEL_CONTROLLER, data2: value };

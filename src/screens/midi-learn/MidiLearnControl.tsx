@@ -31,8 +31,9 @@ function AssignmentControl({ parameter }: { parameter: Parameter }) {
   useEffect(() => cancelLearning, [cancelLearning]);
 
   if (request?.address === parameter.address) return <ListeningStatus />;
-  if (assignment)
+  if (assignment) {
     return <AssignedStatus parameter={parameter} controller={assignment.controller} />;
+  }
   return (
     <ActionButton
       label="MIDI Learn"

@@ -11,7 +11,7 @@ import {
   convertAmountToPosition,
   convertPositionToAmount,
   stepAmount,
-} from '@/src/patch/routeEdits';
+} from '@/src/patch/routeAmount';
 import { formatRouteAmount, formatRouteEffect } from '@/src/patch/routeEffect';
 import { useServices } from '@/src/services/ServicesContext';
 import {

@@ -2,9 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
-import { Dialog } from '@/src/components/Dialog';
-import { DialogActions } from '@/src/components/DialogActions';
-import { Pill } from '@/src/components/Pill';
+import { OptionDialog, type DialogOption } from '@/src/components/OptionDialog';
 import { TapArea } from '@/src/components/TapArea';
 import { getParameterName, type ChoiceParameter } from '@/src/patch/parameter';
 import { useServices } from '@/src/services/ServicesContext';
@@ -22,11 +20,16 @@ interface RoutePickerProps {
 }
 
 /** Numbered options come first, so that each pair, such as LFO 1 and LFO 2, shares a row. */
-function listOptions({ optionLabels }: ChoiceParameter) {
-  const getRank = (label: string) => (/\d/.test(label) ? 0 : 1);
-  return [...optionLabels.entries()].sort(
-    ([, first], [, second]) => getRank(first) - getRank(second),
-  );
+function listOptions({ optionLabels }: ChoiceParameter, selectedIndex: number): DialogOption[] {
+  const options = optionLabels.map((label, index): DialogOption => ({
+    value: index,
+    label,
+    icon: index === selectedIndex ? 'checkmark' : undefined,
+    tintName: 'modulation',
+    style: styles.option,
+  }));
+  const isNumbered = ({ label }: DialogOption) => /\d/.test(label);
+  return [...options.filter(isNumbered), ...options.filter((option) => !isNumbered(option))];
 }
 
 /** Shows the source or the destination of a route, and opens the list of choices. */
@@ -36,7 +39,6 @@ export function RoutePicker({ parameter, isTinted = false, warning }: RoutePicke
   const selectedIndex = useParameterValue(parameter);
   const setParameter = usePatchStore((state) => state.setParameter);
   const [isOpen, setIsOpen] = useState(false);
-  const closeDialog = () => setIsOpen(false);
 
   const name = getParameterName(parameter);
   const selectedLabel = parameter.optionLabels[selectedIndex];
@@ -47,7 +49,6 @@ export function RoutePicker({ parameter, isTinted = false, warning }: RoutePicke
   function selectOption(index: number) {
     setParameter(parameter.address, index);
     system.playHaptic('selection');
-    closeDialog();
   }
 
   return (
@@ -75,23 +76,13 @@ export function RoutePicker({ parameter, isTinted = false, warning }: RoutePicke
         </View>
       </TapArea>
       {isOpen && (
-        <Dialog title={name} onDismiss={closeDialog}>
-          <View style={styles.options}>
-            {listOptions(parameter).map(([index, label]) => (
-              <Pill
-                key={label}
-                label={label}
-                icon={index === selectedIndex ? 'checkmark' : undefined}
-                isSelected={index === selectedIndex}
-                tintName="modulation"
-                height={FACE_HEIGHT}
-                onTap={() => selectOption(index)}
-                style={styles.option}
-              />
-            ))}
-          </View>
-          <DialogActions actions={[{ label: 'Cancel', onTap: closeDialog }]} />
-        </Dialog>
+        <OptionDialog
+          title={name}
+          options={listOptions(parameter, selectedIndex)}
+          selectedValue={selectedIndex}
+          onSelect={selectOption}
+          onDismiss={() => setIsOpen(false)}
+        />
       )}
     </>
   );
@@ -105,6 +96,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.tight,
     borderRadius: RADII.control,
   },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-  option: { flexGrow: 1, flexBasis: '40%' },
+  option: { flexBasis: '40%' },
 });

@@ -27,12 +27,12 @@ export function PartialAxis() {
 function SelectionSurface({ width }: { width: number }) {
   const { system } = useServices();
   const { partialCount, selectPartial } = useEditedOscillator();
-  const previousIndex = useRef<number | null>(null);
+  const previousIndexRef = useRef<number | null>(null);
 
   const gesture = useStrokeGesture((x) => {
     const index = getPartialIndexAt(x, width, partialCount);
-    if (index !== previousIndex.current) system.playHaptic('selection');
-    previousIndex.current = index;
+    if (index !== previousIndexRef.current) system.playHaptic('selection');
+    previousIndexRef.current = index;
     selectPartial(index);
   });
 

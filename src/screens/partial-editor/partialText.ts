@@ -1,6 +1,8 @@
 import { formatNumber } from '@/src/patch/formatValue';
 import { getLofiStep, MAX_LOFI_STEP } from '@/src/patch/formulas';
 import type { Resolution } from '@/src/patch/patch';
+import { SEMITONES_PER_OCTAVE } from '@/src/patch/pitch';
+import { formatCount } from '@/src/utils/formatCount';
 
 /** Indexed by semitones. */
 const INTERVAL_NAMES = [
@@ -24,11 +26,13 @@ const MAX_EXACT_DEVIATION_SEMITONES = 0.2;
 /** Names the musical interval between the note and the partial at zero-based `index`. */
 export function describePartialInterval(index: number): string {
   if (index === 0) return 'The note itself';
-  const exactSemitones = 12 * Math.log2(index + 1);
+  const exactSemitones = SEMITONES_PER_OCTAVE * Math.log2(index + 1);
   const semitones = Math.round(exactSemitones);
-  const octaveCount = Math.floor(semitones / 12);
-  const octavesText = octaveCount === 1 ? '1 octave' : `${octaveCount} octaves`;
-  const intervalText = [octavesText, INTERVAL_NAMES[semitones % 12]].filter(Boolean).join(' and ');
+  const octaveCount = Math.floor(semitones / SEMITONES_PER_OCTAVE);
+  const octavesText = formatCount(octaveCount, 'octave');
+  const intervalText = [octavesText, INTERVAL_NAMES[semitones % SEMITONES_PER_OCTAVE]]
+    .filter(Boolean)
+    .join(' and ');
   const isExact = Math.abs(exactSemitones - semitones) <= MAX_EXACT_DEVIATION_SEMITONES;
   return isExact ? `${intervalText} up` : `About ${intervalText} up`;
 }

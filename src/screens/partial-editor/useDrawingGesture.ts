@@ -21,17 +21,17 @@ export function useDrawingGesture(canvasSize: Size) {
   const { patchStore } = useStores();
   const { oscillatorIndex, partialCount, resolution, selectPartial } = useEditedOscillator();
   const editGesture = useEditGesture();
-  const previousPoint = useRef<PartialLevel | null>(null);
+  const previousPointRef = useRef<PartialLevel | null>(null);
 
   function extendStroke(x: number, y: number) {
     const point = {
       index: getPartialIndexAt(x, canvasSize.width, partialCount),
       level: getLevelAt(y, canvasSize.height),
     };
-    const partialLevels = interpolateStroke(previousPoint.current ?? point, point).map(
+    const partialLevels = interpolateStroke(previousPointRef.current ?? point, point).map(
       ({ index, level }) => ({ index, level: snapPartialLevel(level, resolution) }),
     );
-    previousPoint.current = point;
+    previousPointRef.current = point;
     selectPartial(point.index);
 
     const previousPatch = patchStore.getState().patch;
@@ -41,7 +41,7 @@ export function useDrawingGesture(canvasSize: Size) {
   }
 
   function endStroke() {
-    previousPoint.current = null;
+    previousPointRef.current = null;
     editGesture.end();
   }
 

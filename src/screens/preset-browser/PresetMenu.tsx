@@ -2,13 +2,12 @@ import { MenuSheet, type MenuItem } from '@/src/components/MenuSheet';
 import type { PresetSummary } from '@/src/presets/preset';
 import { useLibraryStore } from '@/src/state/library/useLibraryStore';
 
-export function PresetMenu({
-  preset,
-  onDismiss,
-}: {
+interface PresetMenuProps {
   preset: PresetSummary;
   onDismiss: () => void;
-}) {
+}
+
+export function PresetMenu({ preset, onDismiss }: PresetMenuProps) {
   const { openDialog, duplicatePreset, copyPresetXml, exportPresetFile } = useLibraryStore(
     (state) => state,
   );

@@ -28,10 +28,10 @@ interface PresetRowProps {
 }
 
 /** A longer name is set smaller, and the longest also takes the line of the details. */
-function getNameLayout({ length }: string): { variant: TextVariant; lineCount: number } {
-  if (length <= 16) return { variant: 'body', lineCount: 1 };
-  if (length <= 19) return { variant: 'callout', lineCount: 2 };
-  return { variant: 'control', lineCount: length <= 32 ? 2 : MAX_LINE_COUNT };
+function getNameLayout(name: string): { variant: TextVariant; lineCount: number } {
+  if (name.length <= 16) return { variant: 'body', lineCount: 1 };
+  if (name.length <= 19) return { variant: 'callout', lineCount: 2 };
+  return { variant: 'control', lineCount: name.length <= 32 ? 2 : MAX_LINE_COUNT };
 }
 
 function formatDetails({ category, thumbnail, updatedAt }: PresetSummary): string {

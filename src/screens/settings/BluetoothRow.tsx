@@ -1,13 +1,10 @@
 import { useState } from 'react';
 
+import { ButtonRow } from '@/src/components/ButtonRow';
 import { Dialog } from '@/src/components/Dialog';
 import { DialogActions } from '@/src/components/DialogActions';
-import { ListRow } from '@/src/components/ListRow';
-import { TapArea } from '@/src/components/TapArea';
 import { useServices } from '@/src/services/ServicesContext';
 import { useStores } from '@/src/state/StoresContext';
-
-const TITLE = 'Bluetooth MIDI…';
 
 /** Opens the system's pairing dialog, or explains a refused permission. */
 export function BluetoothRow() {
@@ -31,9 +28,11 @@ export function BluetoothRow() {
 
   return (
     <>
-      <TapArea accessibilityLabel={TITLE} onTap={presentPairing}>
-        <ListRow icon="antenna.radiowaves.left.and.right" title={TITLE} tintName="accent" />
-      </TapArea>
+      <ButtonRow
+        title="Bluetooth MIDI…"
+        icon="antenna.radiowaves.left.and.right"
+        onTap={presentPairing}
+      />
       {isNoticeOpen && (
         <Dialog
           title="Bluetooth isn’t allowed"

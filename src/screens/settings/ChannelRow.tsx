@@ -1,34 +1,34 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Dialog } from '@/src/components/Dialog';
-import { DialogActions } from '@/src/components/DialogActions';
 import { Icon } from '@/src/components/Icon';
 import { ListRow } from '@/src/components/ListRow';
-import { Pill } from '@/src/components/Pill';
+import { OptionDialog, type DialogOption } from '@/src/components/OptionDialog';
 import { TapArea } from '@/src/components/TapArea';
 import { useSetting } from '@/src/state/standalone/standaloneHooks';
 import { MIDI_CHANNEL_COUNT, OMNI_CHANNEL } from '@/src/storage/settingsRepository';
 import { useColors } from '@/src/theme/colors';
 import { MIN_TOUCH_SIZE } from '@/src/theme/metrics';
 
-const CHANNELS = Array.from({ length: MIDI_CHANNEL_COUNT + 1 }, (_, channel) => channel);
 const GRID_GAP = 6;
 
 function formatChannel(channel: number): string {
   return channel === OMNI_CHANNEL ? 'Omni' : String(channel);
 }
 
+function listChannelOptions(): DialogOption[] {
+  return Array.from({ length: MIDI_CHANNEL_COUNT + 1 }, (_, channel) => ({
+    value: channel,
+    label: formatChannel(channel),
+    height: MIN_TOUCH_SIZE,
+    style: channel === OMNI_CHANNEL ? styles.doubleCell : styles.cell,
+  }));
+}
+
 export function ChannelRow() {
   const colors = useColors();
   const [midiChannel, setMidiChannel] = useSetting('midiChannel');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const closeDialog = () => setIsDialogOpen(false);
-
-  function selectChannel(channel: number) {
-    setMidiChannel(channel);
-    closeDialog();
-  }
 
   return (
     <>
@@ -41,28 +41,21 @@ export function ChannelRow() {
         </ListRow>
       </TapArea>
       {isDialogOpen && (
-        <Dialog title="MIDI Channel" message="Omni listens on all 16." onDismiss={closeDialog}>
-          <View style={styles.grid}>
-            {CHANNELS.map((channel) => (
-              <Pill
-                key={channel}
-                label={formatChannel(channel)}
-                height={MIN_TOUCH_SIZE}
-                isSelected={channel === midiChannel}
-                onTap={() => selectChannel(channel)}
-                style={channel === OMNI_CHANNEL ? styles.doubleCell : styles.cell}
-              />
-            ))}
-          </View>
-          <DialogActions actions={[{ label: 'Cancel', onTap: closeDialog }]} />
-        </Dialog>
+        <OptionDialog
+          title="MIDI Channel"
+          message="Omni listens on all 16."
+          options={listChannelOptions()}
+          selectedValue={midiChannel}
+          gap={GRID_GAP}
+          onSelect={setMidiChannel}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GAP },
-  cell: { flexGrow: 1, flexBasis: MIN_TOUCH_SIZE },
+  cell: { flexBasis: MIN_TOUCH_SIZE },
   doubleCell: { flexGrow: 2, flexBasis: 2 * MIN_TOUCH_SIZE + GRID_GAP },
 });

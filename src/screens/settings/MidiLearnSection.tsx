@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ButtonRow } from '@/src/components/ButtonRow';
 import { ConfirmationDialog } from '@/src/components/ConfirmationDialog';
 import { IconButton } from '@/src/components/IconButton';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
-import { TapArea } from '@/src/components/TapArea';
 import { getParameterName } from '@/src/patch/parameter';
 import { PARAMETER_LIST } from '@/src/patch/parameterTable';
 import { useSetting, useStandaloneStores } from '@/src/state/standalone/standaloneHooks';
@@ -55,9 +55,7 @@ function ClearAllRow({ onConfirm }: { onConfirm: () => void }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
-      <TapArea accessibilityLabel="Clear All…" onTap={() => setIsDialogOpen(true)}>
-        <ListRow title="Clear All…" tintName="destructive" />
-      </TapArea>
+      <ButtonRow title="Clear All…" tintName="destructive" onTap={() => setIsDialogOpen(true)} />
       {isDialogOpen && (
         <ConfirmationDialog
           title="Clear all assignments?"

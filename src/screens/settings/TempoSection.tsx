@@ -1,6 +1,6 @@
+import { ButtonRow } from '@/src/components/ButtonRow';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
-import { TapArea } from '@/src/components/TapArea';
 import { TempoStepper } from '@/src/screens/tempo/TempoStepper';
 import { useTapTempo } from '@/src/screens/tempo/useTapTempo';
 import { useOpenValueDialog } from '@/src/state/storeHooks';
@@ -14,9 +14,7 @@ export function TempoSection() {
       <ListRow title="Tempo">
         <TempoStepper onRequestEntry={() => openDialog({ kind: 'tempoEntry' })} />
       </ListRow>
-      <TapArea accessibilityLabel="Tap Tempo" onTap={handleTempoTap}>
-        <ListRow icon="metronome" title="Tap Tempo" tintName="accent" />
-      </TapArea>
+      <ButtonRow title="Tap Tempo" icon="metronome" onTap={handleTempoTap} />
     </ListSection>
   );
 }

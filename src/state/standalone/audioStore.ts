@@ -11,7 +11,7 @@ export interface AudioState {
   retryAudio(): void;
 }
 
-export type AudioStore = StoreApi<AudioState>;
+type AudioStore = StoreApi<AudioState>;
 
 export function createAudioStore(engine: SynthEngine): AudioStore {
   return createStore<AudioState>((set) => ({

@@ -1,6 +1,6 @@
 import type { Parameter } from '@/src/patch/parameter';
 import { convertPositionToValue } from '@/src/patch/taper';
-import { CONTROL_CHANGE_STATUS, getMessageType } from '@/src/services/midiMessage';
+import { CONTROL_CHANGE_STATUS, getMessageType, MAX_DATA_VALUE } from '@/src/services/midiMessage';
 import type { SynthEngine } from '@/src/services/SynthEngine';
 
 import { createEditGesture, type EditGesture } from '../editGesture';
@@ -12,7 +12,6 @@ import type { SettingsStore } from './settingsStore';
 const SWEEP_TIMEOUT_MS = 750;
 
 const CENTER_VALUE = 64;
-const MAX_VALUE = 127;
 
 interface ControllerInputStores {
   patchStore: PatchStore;
@@ -28,7 +27,7 @@ interface Sweep {
 /** Maps 0, 64 and 127 exactly to 0, 0.5 and 1, so that a bipolar knob can return to zero. */
 function convertControllerValueToPosition(controllerValue: number): number {
   const offset = controllerValue - CENTER_VALUE;
-  return 0.5 + (0.5 * offset) / (offset < 0 ? CENTER_VALUE : MAX_VALUE - CENTER_VALUE);
+  return 0.5 + (0.5 * offset) / (offset < 0 ? CENTER_VALUE : MAX_DATA_VALUE - CENTER_VALUE);
 }
 
 /** Routes control changes to MIDI learn or to their knobs. Returns the disconnect function. */

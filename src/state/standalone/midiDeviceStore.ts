@@ -6,7 +6,7 @@ import type { ToastStore } from '../toastStore';
 import { isMidiSourceEnabled, type SettingsStore } from './settingsStore';
 
 /** The MIDI sources that are connected now, enabled or not. */
-export type MidiDeviceStore = StoreApi<{ devices: readonly MidiDevice[] }>;
+type MidiDeviceStore = StoreApi<{ devices: readonly MidiDevice[] }>;
 
 export function createMidiDeviceStore(): MidiDeviceStore {
   return createStore<{ devices: readonly MidiDevice[] }>(() => ({ devices: [] }));

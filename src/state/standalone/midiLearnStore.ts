@@ -8,7 +8,7 @@ import type { ToastStore } from '../toastStore';
 import { findReservedPurpose } from './reservedControllers';
 import type { SettingsStore } from './settingsStore';
 
-export interface MidiLearnState {
+interface MidiLearnState {
   /** Non-null while the parameter at `address` waits for a controller. */
   request: { address: number; rejectionMessage?: string } | null;
   startLearning(address: number): void;

@@ -11,7 +11,7 @@ import {
 import type { TempoStore } from '../tempoStore';
 import type { ToastStore } from '../toastStore';
 
-export interface SettingsState {
+interface SettingsState {
   settings: AppSettings;
   /** The stored settings could not be read at launch, so `settings` started from the defaults. */
   wasRecordUnreadable: boolean;

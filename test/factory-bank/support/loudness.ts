@@ -3,7 +3,7 @@ import type { Signal } from '@/test/audio/support/signal';
 
 const { log10, max } = Math;
 
-export interface StereoSignal {
+interface StereoSignal {
   left: Signal;
   right: Signal;
 }

@@ -8,13 +8,12 @@ import { useColors, type TintName } from '@/src/theme/colors';
 import { panelStyles } from '../panelStyles';
 import { createEnvelopePoints } from './curves';
 
-export function EnvelopeGraph({
-  oscillatorIndex,
-  tintName,
-}: {
+interface EnvelopeGraphProps {
   oscillatorIndex: PairIndex;
   tintName: TintName;
-}) {
+}
+
+export function EnvelopeGraph({ oscillatorIndex, tintName }: EnvelopeGraphProps) {
   const { env } = PARAMETERS.osc[oscillatorIndex];
   const tint = useColors().tints[tintName];
   const points = createEnvelopePoints({

@@ -5,6 +5,8 @@ import type { Envelope, LfoShape, NoiseMode } from '@/src/patch/patch';
 const CURVE_SEGMENT_COUNT = 48;
 const SUSTAIN_WIDTH = 0.2;
 const ENVELOPE_CURVATURE = 5;
+const LOFI_NOISE_STEP_COUNT = 40;
+const WHITE_NOISE_POINT_COUNT = 140;
 
 function sampleCurve(getPoint: (progress: number) => Point): Point[] {
   return Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) =>
@@ -76,10 +78,11 @@ function createNoiseSamples(sampleCount: number): number[] {
 /** Depicts the noise at `level`: two-valued steps for lo-fi, and uniform values for white. */
 export function createNoisePoints(mode: NoiseMode, level: number): Point[] {
   const getY = (sample: number) => (1 + sample * level) / 2;
-  return mode === 'lofi'
-    ? createStepPoints(createNoiseSamples(40).map(Math.sign).map(getY))
-    : createNoiseSamples(140).map((sample, index, { length }) => [
-        index / (length - 1),
-        getY(sample),
-      ]);
+  if (mode === 'lofi') {
+    return createStepPoints(createNoiseSamples(LOFI_NOISE_STEP_COUNT).map(Math.sign).map(getY));
+  }
+  return createNoiseSamples(WHITE_NOISE_POINT_COUNT).map((sample, index) => [
+    index / (WHITE_NOISE_POINT_COUNT - 1),
+    getY(sample),
+  ]);
 }

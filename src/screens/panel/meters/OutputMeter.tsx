@@ -18,13 +18,12 @@ export function OutputMeter({ meterStore }: { meterStore: MeterStore }) {
   );
 }
 
-function MeterBar({
-  meterStore,
-  positionKey,
-}: {
+interface MeterBarProps {
   meterStore: MeterStore;
   positionKey: 'leftPosition' | 'rightPosition';
-}) {
+}
+
+function MeterBar({ meterStore, positionKey }: MeterBarProps) {
   const colors = useColors();
   const position = useSharedValue(0);
   useEffect(

@@ -29,7 +29,8 @@ function startPolling(store: MeterStore, engine: SynthEngine): () => void {
   const interval = setInterval(() => {
     const { leftPeak, rightPeak, activeVoiceCount } = engine.getMeterLevels();
     const previousState = store.getState();
-    const isReadoutDue = ++pollCount % POLLS_PER_READOUT === 0;
+    pollCount++;
+    const isReadoutDue = pollCount % POLLS_PER_READOUT === 0;
     highestPeak = Math.max(highestPeak, leftPeak, rightPeak);
     const state = {
       leftPosition: Math.max(

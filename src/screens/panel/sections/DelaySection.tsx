@@ -75,14 +75,13 @@ export function DelaySection({ delayIndex, arrangement, selector }: DelaySection
   );
 }
 
-function TimeKnob({
-  delayIndex,
-  ...knobProps
-}: {
+interface TimeKnobProps {
   delayIndex: PairIndex;
   tintName: TintName;
   scale: number;
-}) {
+}
+
+function TimeKnob({ delayIndex, ...knobProps }: TimeKnobProps) {
   const parameters = PARAMETERS.delay[delayIndex];
   const isSynced = useIsToggleOn(parameters.sync);
   const tempoBpm = useTempoBpm();

@@ -9,14 +9,13 @@ import { panelStyles } from '../panelStyles';
 
 const MIN_WIDTH_FOR_BOTH_PAGES = 620;
 
-/** An oscillator's controls in one low row, split into two pages when the window is narrow. */
-export function OscillatorRow({
-  partialsPage,
-  envelopePage,
-}: {
+interface OscillatorRowProps {
   partialsPage: ReactNode;
   envelopePage: ReactNode;
-}) {
+}
+
+/** An oscillator's controls in one low row, split into two pages when the window is narrow. */
+export function OscillatorRow({ partialsPage, envelopePage }: OscillatorRowProps) {
   const isPaged = useLayout().width < MIN_WIDTH_FOR_BOTH_PAGES;
   const [isEnvelopeSelected, setIsEnvelopeSelected] = useState(false);
 

@@ -9,13 +9,12 @@ import { useColors, type TintName } from '@/src/theme/colors';
 import { panelStyles } from '../panelStyles';
 import { useTotalFeedback } from '../useTotalFeedback';
 
-export function TotalFeedback({
-  delayIndex,
-  tintName,
-}: {
+interface TotalFeedbackProps {
   delayIndex: PairIndex;
   tintName: TintName;
-}) {
+}
+
+export function TotalFeedback({ delayIndex, tintName }: TotalFeedbackProps) {
   const colors = useColors();
   const totalFeedback = useTotalFeedback(delayIndex);
   const valueText = totalFeedback.toFixed(2);

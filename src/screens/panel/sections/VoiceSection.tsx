@@ -10,13 +10,12 @@ import { VoiceCount, VoiceIndicators } from '../meters/VoiceActivity';
 import { panelStyles } from '../panelStyles';
 import { SectionCard, SectionHeader, type Arrangement } from './Section';
 
-export function VoiceSection({
-  meterStore,
-  arrangement,
-}: {
+interface VoiceSectionProps {
   meterStore: MeterStore;
   arrangement: Arrangement;
-}) {
+}
+
+export function VoiceSection({ meterStore, arrangement }: VoiceSectionProps) {
   const isPoly = useSelectedOption(PARAMETERS.voiceMode) === 'poly';
   return (
     <SectionCard>

@@ -2,18 +2,21 @@ import { getParameterName, type ToggleParameter } from '@/src/patch/parameter';
 import { useServices } from '@/src/services/ServicesContext';
 import { useIsToggleOn, usePatchStore } from '@/src/state/patchHooks';
 
-/** `TapArea` props that switch `parameter` on and off. */
-export function useSwitchProps(parameter: ToggleParameter) {
+/** The state of `parameter`, and the `TapArea` props that toggle it. */
+export function useParameterSwitch(parameter: ToggleParameter) {
   const { system } = useServices();
   const isOn = useIsToggleOn(parameter);
   const setParameter = usePatchStore((state) => state.setParameter);
-  return {
+  function toggleParameter() {
+    system.playHaptic('selection');
+    setParameter(parameter.address, Number(!isOn));
+  }
+
+  const switchProps = {
     accessibilityRole: 'switch',
     accessibilityLabel: getParameterName(parameter),
     'aria-checked': isOn,
-    onTap() {
-      system.playHaptic('selection');
-      setParameter(parameter.address, Number(!isOn));
-    },
+    onTap: toggleParameter,
   } as const;
+  return { isOn, switchProps };
 }
