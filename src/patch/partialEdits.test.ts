@@ -19,9 +19,14 @@ test('a lo-fi step starts from the level that is played, not the one that is sto
   expect(stepPartialLevel(0.5, 1, 'lofi')).toBe(9 / 15);
 });
 
-test('a random spectrum has a full fundamental and levels in [0, 1]', () => {
+test('a random spectrum has a full fundamental', () => {
   const levels = createSpectrum('random', 64).map(({ level }) => level);
 
   expect(levels[0]).toBe(1);
+});
+
+test('a random spectrum has levels in [0, 1]', () => {
+  const levels = createSpectrum('random', 64).map(({ level }) => level);
+
   expect(levels.filter((level) => level >= 0 && level <= 1)).toHaveLength(64);
 });

@@ -1,4 +1,3 @@
-import { createFakeServices } from '@/test/fakeServices';
 import { SAMPLE_PRESET } from '@/test/presets/support/samplePreset';
 import {
   listNames,
@@ -7,6 +6,7 @@ import {
   storePresets,
   truncateRecord,
 } from '@/test/presets/support/storedPresets';
+import { createFakeServices } from '@/test/support/fakeServices';
 
 let storage, presetA, presetB, presetC;
 
@@ -44,12 +44,19 @@ describe('one damaged preset', () => {
     expect(readStoredPresets(storage)).toEqual([presetA, presetC, presetD]);
   });
 
-  test('it is reported and its bytes are unchanged', () => {
-    const damagedJson = truncateRecord(storage, presetB);
-
+  test('it is reported', () => {
+    truncateRecord(storage, presetB);
     storePresets(storage, ['D']);
 
     expect(openRepository(storage).listPresets().unreadableIds).toEqual([presetB.id]);
+  });
+
+  test('saving and listing leave its bytes unchanged', () => {
+    const damagedJson = truncateRecord(storage, presetB);
+
+    storePresets(storage, ['D']);
+    openRepository(storage).listPresets();
+
     expect(storage.presets.getString(`preset.${presetB.id}`)).toBe(damagedJson);
   });
 

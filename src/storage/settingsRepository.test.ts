@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '@/test/fakeServices';
 import version1Record from '@/test/fixtures/version1/settings.json';
+import { createMemoryStorage } from '@/test/support/fakeServices';
 
 import { createSettingsRepository } from './settingsRepository';
 

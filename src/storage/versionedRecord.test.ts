@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { createMemoryStorage } from '@/test/fakeServices';
-import { failStorageMethod } from '@/test/presets/support/storedPresets';
+import { createMemoryStorage, failStorageMethod } from '@/test/support/fakeServices';
 
 import { createVersionedRecord } from './versionedRecord';
 

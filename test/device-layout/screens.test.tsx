@@ -3,13 +3,13 @@ import { PixelRatio, View } from 'react-native';
 
 import { WINDOW_SIZES } from '@/dev/host/windowSizes';
 import { DEVICES } from '@/e2e/support/devices';
-import { createFakeServices } from '@/test/fakeServices';
-import { longPressElement, tapElement } from '@/test/gestures';
-import { renderPlugin } from '@/test/plugin/renderPlugin';
-import { typeText } from '@/test/presets/support/libraryScreens';
 import { SAMPLE_PRESET, SAMPLE_XML } from '@/test/presets/support/samplePreset';
 import { openRepository } from '@/test/presets/support/storedPresets';
-import { renderApp } from '@/test/renderApp';
+import { createFakeServices } from '@/test/support/fakeServices';
+import { longPressElement, tapElement } from '@/test/support/gestures';
+import { renderApp } from '@/test/support/renderApp';
+import { renderPlugin } from '@/test/support/renderPlugin';
+import { typeText } from '@/test/support/textEntry';
 
 import { findLayoutFaults } from './layoutFaults';
 import { initializeYoga, layOutScreen } from './yogaLayout';

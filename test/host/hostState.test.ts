@@ -19,7 +19,7 @@ import { measureNote } from '@/test/audio/support/pitch';
 import { SAMPLE_RATE_HZ } from '@/test/audio/support/renderPatch';
 import { sliceSignal } from '@/test/audio/support/signal';
 import { measureAmplitude, measureStrongestFrequencyHz } from '@/test/audio/support/spectrum';
-import version1Content from '@/test/fixtures/host-state-v1.json';
+import version1Content from '@/test/fixtures/version1/hostState.json';
 
 import { createInstrument, renderBuffer, renderHostNote, reopenInstrument } from './hostRendering';
 
@@ -62,7 +62,7 @@ test('automation with no view open is saved as an unsaved change', () => {
 test('version 1 state opens with every field', () => {
   const instrument = loadNodeInstrument();
 
-  instrument.restoreState(readFileSync(path.join(__dirname, '../fixtures/host-state-v1.bin')));
+  instrument.restoreState(readFileSync(path.join(__dirname, '../fixtures/version1/hostState.bin')));
 
   const enginePatch = instrument.getPatch();
   const patch = unflattenPatch(enginePatch, randomUUID);

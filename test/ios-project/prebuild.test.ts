@@ -96,8 +96,11 @@ describe('app', () => {
     expect(readIosFile(`${APP}/AppDelegate.swift`)).toContain('ExpoReactNativeFactoryProvider');
   });
 
-  test('is resizable, in all four orientations', () => {
+  test('is resizable', () => {
     expect(readInfo(APP).UIRequiresFullScreen).toBe(false);
+  });
+
+  test('supports all four orientations', () => {
     expect(readInfo(APP).UISupportedInterfaceOrientations).toHaveLength(4);
   });
 

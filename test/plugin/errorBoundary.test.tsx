@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { performAccessibilityAction, tapButton } from '@/test/gestures';
-
-import { createPluginServices, getMasterKnob, renderPlugin, resizeViews } from './renderPlugin';
+import { performAccessibilityAction, tapButton } from '@/test/support/gestures';
+import {
+  createPluginServices,
+  getMasterKnob,
+  renderPlugin,
+  resizeViews,
+} from '@/test/support/renderPlugin';
 
 const SOUND_METHOD_NAMES = ['setPatch', 'setParameter', 'setHold', 'allNotesOff', 'allSoundOff'];
 

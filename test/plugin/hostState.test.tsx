@@ -1,17 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { FACTORY_PRESETS } from '@/src/presets/factoryCatalog.generated';
-import { beginPan, performAccessibilityAction } from '@/test/gestures';
-import { renderApp } from '@/test/renderApp';
-import { emitEngineEvent } from '@/test/standalone/engineEvents';
-
+import { emitEngineEvent } from '@/test/support/engineEvents';
+import { beginPan, performAccessibilityAction } from '@/test/support/gestures';
+import { renderApp } from '@/test/support/renderApp';
 import {
   createPluginServices,
   getMasterKnob,
   MASTER_ADDRESS,
   renderPlugin,
   RESTORED_PATCH,
-} from './renderPlugin';
+} from '@/test/support/renderPlugin';
 
 function automateMasterLevel(engine, value) {
   emitEngineEvent(engine, 'parametersChanged', { changes: [{ address: MASTER_ADDRESS, value }] });
@@ -78,10 +77,10 @@ test('a drag sends touch, then its values, then release', () => {
   engine.setParameter.mockImplementation(() => calls.push('value'));
   engine.endParameterGesture.mockImplementation(() => calls.push('release'));
 
-  const finger = beginPan(getMasterKnob());
-  finger.moveTo({ x: 0, y: 10 });
-  finger.moveTo({ x: 0, y: 50 });
-  finger.release();
+  const pointer = beginPan(getMasterKnob());
+  pointer.moveTo({ x: 0, y: 10 });
+  pointer.moveTo({ x: 0, y: 50 });
+  pointer.release();
 
   expect(calls.join(' ')).toMatch(/^touch( value)+ release$/);
 });

@@ -1,13 +1,11 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { performAccessibilityAction } from '@/test/gestures';
-
+import { performAccessibilityAction, tapButtonIn } from '@/test/support/gestures';
 import {
   createPluginServices,
   getMasterKnob,
   renderPluginViews,
-  tapButtonIn,
-} from './renderPlugin';
+} from '@/test/support/renderPlugin';
 
 function renderTwoInstances() {
   const firstServices = createPluginServices();

@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { longPressElement, performAccessibilityAction, tapButton } from '@/test/gestures';
-import { reportLayout } from '@/test/renderApp';
-import { emitEngineEvent, receiveControlChange } from '@/test/standalone/engineEvents';
-import { advanceTime, createServicesWithSettings } from '@/test/standalone/support';
-
-import { createPluginServices, getMasterKnob, MASTER_ADDRESS, renderPlugin } from './renderPlugin';
+import { emitEngineEvent, receiveControlChange } from '@/test/support/engineEvents';
+import { longPressElement, performAccessibilityAction, tapButton } from '@/test/support/gestures';
+import { reportLayout } from '@/test/support/renderApp';
+import {
+  createPluginServices,
+  getMasterKnob,
+  MASTER_ADDRESS,
+  renderPlugin,
+} from '@/test/support/renderPlugin';
+import { createServicesWithSettings } from '@/test/support/settingsHarness';
+import { advanceTime } from '@/test/support/timers';
 
 const STANDALONE_METHOD_NAMES = [
   'setTempo',

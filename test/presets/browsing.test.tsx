@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { FACTORY_PRESETS } from '@/src/presets/factoryCatalog.generated';
-import { createFakeServices } from '@/test/fakeServices';
-import { tapButton, tapElement } from '@/test/gestures';
-import { PHONE_SIZE, renderApp } from '@/test/renderApp';
+import { createFakeServices, failStorageMethod } from '@/test/support/fakeServices';
+import { tapButton, tapElement } from '@/test/support/gestures';
+import { PHONE_SIZE, renderApp } from '@/test/support/renderApp';
+import { typeText } from '@/test/support/textEntry';
 
 import {
   getSelectorLabel,
@@ -12,14 +13,8 @@ import {
   tapBrowserButton,
   tapHeaderButton,
   toggleBrowser,
-  typeText,
 } from './support/libraryScreens';
-import {
-  failStorageMethod,
-  openRepository,
-  storePresets,
-  truncateRecord,
-} from './support/storedPresets';
+import { openRepository, storePresets, truncateRecord } from './support/storedPresets';
 
 const MENU_LABELS = ['Rename', 'Duplicate', 'Copy XML', 'Export file', 'Delete'];
 
@@ -48,7 +43,9 @@ test('acceptance 1: after a fresh install the User tab shows "No saved presets y
 test('acceptance 1: after a fresh install the Factory tab lists the bundled presets', () => {
   openTab('Factory');
 
-  const sortedNames = FACTORY_PRESETS.map(({ name }) => name).sort((a, b) => a.localeCompare(b));
+  const sortedNames = FACTORY_PRESETS.map(({ name }) => name).sort((first, second) =>
+    first.localeCompare(second),
+  );
   expect(listRowNames().slice(0, 8)).toEqual(sortedNames.slice(0, 8));
 });
 

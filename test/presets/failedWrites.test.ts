@@ -1,5 +1,5 @@
 import { INIT_PATCH } from '@/src/patch/flatPatch';
-import { createFakeServices } from '@/test/fakeServices';
+import { createFakeServices } from '@/test/support/fakeServices';
 
 import {
   listNames,

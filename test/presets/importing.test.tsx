@@ -2,21 +2,20 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { redirectSystemPath } from '@/app/+native-intent';
-import { createFakeServices } from '@/test/fakeServices';
-import { tapButton } from '@/test/gestures';
-import { PHONE_SIZE, renderApp } from '@/test/renderApp';
+import { createFakeServices, failStorageMethod } from '@/test/support/fakeServices';
+import { tapAsyncButton, tapButton } from '@/test/support/gestures';
+import { PHONE_SIZE, renderApp } from '@/test/support/renderApp';
+import { typeText } from '@/test/support/textEntry';
 
 import {
   getSelectorLabel,
   lowerOsc1Sustain,
   openImportSheet,
   saveWithName,
-  tapAsyncButton,
   toggleBrowser,
-  typeText,
 } from './support/libraryScreens';
 import { SAMPLE_PRESET, SAMPLE_XML } from './support/samplePreset';
-import { failStorageMethod, readStoredPresets } from './support/storedPresets';
+import { readStoredPresets } from './support/storedPresets';
 
 const SAMPLE_FILE = {
   name: 'preset.xml',

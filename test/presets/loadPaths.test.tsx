@@ -1,14 +1,10 @@
 import { flattenPatch, INIT_PATCH } from '@/src/patch/flatPatch';
-import { createFakeServices } from '@/test/fakeServices';
-import { tapButton } from '@/test/gestures';
-import { PHONE_SIZE, renderAppWithPatch } from '@/test/renderApp';
+import { createFakeServices } from '@/test/support/fakeServices';
+import { tapButton } from '@/test/support/gestures';
+import { PHONE_SIZE, renderAppWithPatch } from '@/test/support/renderApp';
+import { typeText } from '@/test/support/textEntry';
 
-import {
-  openImportSheet,
-  tapBrowserButton,
-  toggleBrowser,
-  typeText,
-} from './support/libraryScreens';
+import { openImportSheet, tapBrowserButton, toggleBrowser } from './support/libraryScreens';
 import { openRepository } from './support/storedPresets';
 
 function createLfoPatch(lfoSettings) {

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { INIT_FLAT_PATCH } from '@/src/patch/flatPatch';
 import { PARAMETERS } from '@/src/patch/parameterTable';
-import { createFakeServices } from '@/test/fakeServices';
-import { tapButton, tapElement } from '@/test/gestures';
-import { PHONE_LANDSCAPE_SIZE, renderApp } from '@/test/renderApp';
+import { failStorageMethod } from '@/test/support/fakeServices';
+import { tapButton, tapElement } from '@/test/support/gestures';
+import { PHONE_LANDSCAPE_SIZE, relaunchApp, renderApp } from '@/test/support/renderApp';
+import { typeText } from '@/test/support/textEntry';
 
 import {
   getSelectorLabel,
@@ -14,9 +15,8 @@ import {
   saveWithName,
   tapHeaderButton,
   toggleBrowser,
-  typeText,
 } from './support/libraryScreens';
-import { failStorageMethod, readStoredPresets } from './support/storedPresets';
+import { readStoredPresets } from './support/storedPresets';
 
 let engine, storage;
 
@@ -128,12 +128,7 @@ describe('unsaved changes', () => {
   });
 
   test('a relaunch restores them with their dot', () => {
-    screen.unmount();
-
-    const relaunched = renderApp({
-      services: createFakeServices({ storage }),
-      size: PHONE_LANDSCAPE_SIZE,
-    });
+    const relaunched = relaunchApp({ storage }, { size: PHONE_LANDSCAPE_SIZE });
 
     expect(relaunched.engine.getPatch().values).toEqual(engine.getPatch().values);
     expect(getSelectorLabel()).toBe('Preset: Mine, unsaved changes');

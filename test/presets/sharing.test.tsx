@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { PARAMETERS } from '@/src/patch/parameterTable';
-import { createFakeServices } from '@/test/fakeServices';
-import { tapButton } from '@/test/gestures';
-import { PHONE_SIZE, renderApp } from '@/test/renderApp';
+import { createFakeServices } from '@/test/support/fakeServices';
+import { tapAsyncButton, tapButton } from '@/test/support/gestures';
+import { PHONE_SIZE, renderApp } from '@/test/support/renderApp';
 
 import {
   listRowNames,
   lowerOsc1Sustain,
   openPresetMenu,
-  tapAsyncButton,
   tapBrowserButton,
   tapHeaderButton,
   toggleBrowser,

@@ -5,7 +5,7 @@ import { unflattenPatch } from '@/src/patch/flatPatch';
 import { FACTORY_PRESETS } from '@/src/presets/factoryCatalog.generated';
 import { importPreset } from '@/src/presets/importPreset';
 import { createFavoritesRepository } from '@/src/storage/favoritesRepository';
-import { createFakeServices } from '@/test/fakeServices';
+import { createFakeServices } from '@/test/support/fakeServices';
 
 import { launchLibrary } from './support/launchLibrary';
 import { readVersion1Fixture, SAMPLE_PRESET } from './support/samplePreset';

@@ -16,16 +16,12 @@ import { SAMPLE_XML } from './support/samplePreset';
 
 const RUN_OPTIONS = { seed: 20270109, numRuns: 500 };
 
-const markupArbitrary = fc.constantFrom(
-  ...'< > / " \' = & ; , - “ ” $& &amp; &#0; &#xD800; &#99999999; &nbsp; <!-- --> <![CDATA[ ]]> <? ?>'.split(
-    ' ',
-  ),
-  ...'<preset> </preset> <patch> </patch> <osc> </osc> <name> </name> <route/> <!DOCTYPE 1e999'.split(
-    ' ',
-  ),
-  ' ',
-  '\n',
-);
+const MARKUP_TOKENS = `
+  < > / " ' = & ; , - “ ” $& &amp; &#0; &#xD800; &#99999999; &nbsp; <!-- --> <![CDATA[ ]]> <? ?>
+  <preset> </preset> <patch> </patch> <osc> </osc> <name> </name> <route/> <!DOCTYPE 1e999
+`.match(/\S+/g);
+
+const markupArbitrary = fc.constantFrom(...MARKUP_TOKENS, ' ', '\n');
 const textArbitrary = fc.string({
   unit: fc.oneof(
     markupArbitrary,

@@ -1,6 +1,6 @@
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import { connectStores, createStores } from '@/src/state/stores';
-import { createFakeServices } from '@/test/fakeServices';
+import { createFakeServices, failStorageMethod } from '@/test/support/fakeServices';
 
 const LAUNCH_TIME = '2027-01-04T18:00:00.000Z';
 const FLUSH_DELAY_MS = 5000;
@@ -100,9 +100,7 @@ test('events from before and during an opt-out are not queued after opting in', 
 
 test('a failed queue write is not shown', () => {
   const { storage, toastStore } = launchStores();
-  jest.spyOn(storage.preferences, 'set').mockImplementation(() => {
-    throw new Error('No space left on device');
-  });
+  failStorageMethod(storage.preferences, 'set');
 
   jest.advanceTimersByTime(FLUSH_DELAY_MS);
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '@/test/fakeServices';
-import { tapButton } from '@/test/gestures';
-import { renderApp } from '@/test/renderApp';
-
-import { emitEngineEvent } from './engineEvents';
+import { emitEngineEvent } from '@/test/support/engineEvents';
+import { createFakeServices } from '@/test/support/fakeServices';
+import { tapButton } from '@/test/support/gestures';
+import { renderApp } from '@/test/support/renderApp';
 
 const RUNNING_STATUS = { state: 'running', sampleRateHz: 48000, bufferFrames: 256 };
 const FAILED_STATUS = { state: 'failed', reason: 'No audio output is available.' };

@@ -1,12 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { createFakeServices } from '@/test/fakeServices';
-import { tapButton } from '@/test/gestures';
-import { renderApp } from '@/test/renderApp';
-
-import { emitEngineEvent, receiveControlChange } from './engineEvents';
-import { advanceTime, KEYBOARD, PAD_CONTROLLER, renderSettings, toggleSwitch } from './support';
+import { emitEngineEvent, receiveControlChange } from '@/test/support/engineEvents';
+import { createFakeServices } from '@/test/support/fakeServices';
+import { tapAsyncButton, tapButton, toggleSwitch } from '@/test/support/gestures';
+import { renderApp } from '@/test/support/renderApp';
+import { KEYBOARD, PAD_CONTROLLER, renderSettings } from '@/test/support/settingsHarness';
+import { advanceTime } from '@/test/support/timers';
 
 function createServicesWithKeyboard() {
   const services = createFakeServices();
@@ -17,11 +17,6 @@ function createServicesWithKeyboard() {
 function disconnectKeyboard(engine) {
   emitEngineEvent(engine, 'midiDisconnected', KEYBOARD);
   emitEngineEvent(engine, 'midiDevices', { devices: [] });
-}
-
-async function requestBluetoothPairing() {
-  tapButton('Bluetooth MIDI…');
-  await act(async () => {});
 }
 
 test('acceptance 10: a disconnect stops all notes and shows a toast naming the device', () => {
@@ -111,7 +106,7 @@ describe('Bluetooth MIDI', () => {
   test('presents the system pairing dialog, with no notice', async () => {
     const { engine } = renderSettings();
 
-    await requestBluetoothPairing();
+    await tapAsyncButton('Bluetooth MIDI…');
 
     expect(engine.presentBluetoothPairing).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Bluetooth isn’t allowed')).toBeNull();
@@ -121,7 +116,7 @@ describe('Bluetooth MIDI', () => {
     const { engine, system } = renderSettings();
     engine.presentBluetoothPairing.mockResolvedValue('permissionDenied');
 
-    await requestBluetoothPairing();
+    await tapAsyncButton('Bluetooth MIDI…');
     expect(screen.getByText('Bluetooth isn’t allowed')).toBeOnTheScreen();
     tapButton('Open Settings');
 
@@ -132,7 +127,7 @@ describe('Bluetooth MIDI', () => {
     const { engine } = renderSettings();
     engine.presentBluetoothPairing.mockRejectedValue(new Error('No presenting view controller'));
 
-    await requestBluetoothPairing();
+    await tapAsyncButton('Bluetooth MIDI…');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t open Bluetooth MIDI/);
   });

@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { PARAMETERS } from '@/src/patch/parameterTable';
-import { longPressElement, tapButton } from '@/test/gestures';
-import { renderApp } from '@/test/renderApp';
-
-import { emitEngineEvent, receiveControlChange } from './engineEvents';
+import { emitEngineEvent, receiveControlChange } from '@/test/support/engineEvents';
+import { longPressElement, tapButton } from '@/test/support/gestures';
+import { relaunchApp, renderApp } from '@/test/support/renderApp';
 import {
-  advanceTime,
   createServicesWithSettings,
   KEYBOARD,
-  relaunchApp,
   renderSettings,
-} from './support';
+} from '@/test/support/settingsHarness';
+import { advanceTime } from '@/test/support/timers';
 
 const { masterLevel } = PARAMETERS;
 const noiseLevel = PARAMETERS.noise.level;
@@ -101,7 +99,7 @@ describe('the knob dialog', () => {
     expect(engine.setParameter).not.toHaveBeenCalled();
   });
 
-  test('takes a controller from its previous knob, and says so', () => {
+  test('takes a controller from its previous knob', () => {
     const { engine } = renderWithAssignments({ 74: masterLevel });
     startLearning('Noise Level');
 
@@ -109,6 +107,13 @@ describe('the knob dialog', () => {
     receiveControlChange(engine, 74, 127);
 
     expect(engine.setParameter.mock.calls).toEqual([[noiseLevel.address, 1]]);
+  });
+
+  test('names the knob that lost its controller', () => {
+    const { engine } = renderWithAssignments({ 74: masterLevel });
+    startLearning('Noise Level');
+    receiveControlChange(engine, 74, 126);
+
     tapButton('Cancel');
     expect(screen.getByText('CC 74 no longer controls Master Level')).toBeOnTheScreen();
   });

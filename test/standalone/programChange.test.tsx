@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { FACTORY_PRESETS } from '@/src/presets/factoryCatalog.generated';
-import { performAccessibilityAction, tapButton } from '@/test/gestures';
-import { renderApp } from '@/test/renderApp';
-
-import { emitEngineEvent } from './engineEvents';
+import { emitEngineEvent } from '@/test/support/engineEvents';
+import { performAccessibilityAction, tapButton } from '@/test/support/gestures';
+import { renderApp } from '@/test/support/renderApp';
 
 const PROGRAM = 7;
 const { name: presetName } = FACTORY_PRESETS.find(({ program }) => program === PROGRAM);

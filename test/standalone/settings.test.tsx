@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '@/test/fakeServices';
 import version1Record from '@/test/fixtures/version1/settings.json';
-import { tapButton } from '@/test/gestures';
-import { renderApp } from '@/test/renderApp';
-
-import { emitEngineEvent } from './engineEvents';
-import { createServicesWithSettings, relaunchApp, renderSettings, toggleSwitch } from './support';
+import { emitEngineEvent } from '@/test/support/engineEvents';
+import { createFakeServices } from '@/test/support/fakeServices';
+import { tapButton, toggleSwitch } from '@/test/support/gestures';
+import { relaunchApp, renderApp } from '@/test/support/renderApp';
+import { createServicesWithSettings, renderSettings } from '@/test/support/settingsHarness';
 
 function failNextWrite({ storage }) {
   jest.spyOn(storage.preferences, 'set').mockImplementationOnce(() => {

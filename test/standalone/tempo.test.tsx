@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { tapButton, tapElement } from '@/test/gestures';
-import { PHONE_SIZE, renderApp, TABLET_SIZE } from '@/test/renderApp';
-
-import { advanceTime, createServicesWithSettings, renderSettings } from './support';
+import { tapButton, tapElement } from '@/test/support/gestures';
+import { PHONE_SIZE, renderApp, TABLET_SIZE } from '@/test/support/renderApp';
+import { createServicesWithSettings, renderSettings } from '@/test/support/settingsHarness';
+import { submitNumberEntry } from '@/test/support/textEntry';
+import { advanceTime } from '@/test/support/timers';
 
 function typeTempo(text) {
   tapElement(screen.getByLabelText('120 BPM'));
-  fireEvent.changeText(screen.getByLabelText('Value'), text);
-  tapButton('Set');
+  submitNumberEntry(text);
 }
 
 test.each([

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { PARAMETERS } from '@/src/patch/parameterTable';
+import { emitEngineEvent } from '@/test/support/engineEvents';
 import {
   beginPan,
   longPressElement,
@@ -8,10 +9,11 @@ import {
   performAccessibilityAction,
   tapButton,
   tapElement,
-} from '@/test/gestures';
-import { renderAppWithPatch, resizeApp } from '@/test/renderApp';
+} from '@/test/support/gestures';
+import { renderAppWithPatch, resizeApp } from '@/test/support/renderApp';
+import { submitNumberEntry, typeText } from '@/test/support/textEntry';
 
-const MASTER = PARAMETERS.masterLevel.address;
+const MASTER_ADDRESS = PARAMETERS.masterLevel.address;
 const ORIGIN = { x: 0, y: 0 };
 
 const getKnob = (name = 'Master Level') => screen.getByLabelText(name);
@@ -19,8 +21,7 @@ const expectKnobText = (text, name) => expect(getKnob(name)).toHaveAccessibility
 
 function enterValue(name, text) {
   longPressElement(getKnob(name));
-  fireEvent.changeText(screen.getByLabelText('Value'), text);
-  tapButton('Set');
+  submitNumberEntry(text);
 }
 
 let engine;
@@ -32,7 +33,7 @@ describe('dragging', () => {
   test('a drag of two points changes the value', () => {
     beginPan(getKnob()).moveTo({ x: 0, y: -2 });
 
-    expect(engine.setParameter).toHaveBeenLastCalledWith(MASTER, 0.81);
+    expect(engine.setParameter).toHaveBeenLastCalledWith(MASTER_ADDRESS, 0.81);
   });
 
   test('a finger beside the knob adjusts ten times more finely', () => {
@@ -54,10 +55,10 @@ describe('dragging', () => {
   });
 
   test('two knobs turn at once', () => {
-    const firstFinger = beginPan(getKnob('Master Level'));
-    const secondFinger = beginPan(getKnob('Noise Level'));
-    firstFinger.moveTo({ x: 0, y: 20 });
-    secondFinger.moveTo({ x: 0, y: -40 });
+    const firstPointer = beginPan(getKnob('Master Level'));
+    const secondPointer = beginPan(getKnob('Noise Level'));
+    firstPointer.moveTo({ x: 0, y: 20 });
+    secondPointer.moveTo({ x: 0, y: -40 });
 
     expectKnobText('70%', 'Master Level');
     expectKnobText('20%', 'Noise Level');
@@ -113,9 +114,9 @@ describe('numeric entry', () => {
   });
 
   test('submitting the unchanged text keeps the exact value', () => {
-    act(() =>
-      engine.emit('parametersChanged', { changes: [{ address: MASTER, value: 0.123456 }] }),
-    );
+    emitEngineEvent(engine, 'parametersChanged', {
+      changes: [{ address: MASTER_ADDRESS, value: 0.123456 }],
+    });
     longPressElement(getKnob());
     tapButton('Set');
 
@@ -127,7 +128,7 @@ describe('numeric entry', () => {
     ['a tap outside the dialog', () => tapElement(screen.getByTestId('backdrop'))],
   ])('typed text survives %s', (_name, performAction) => {
     longPressElement(getKnob());
-    fireEvent.changeText(screen.getByLabelText('Value'), '42');
+    typeText('Value', '42');
     performAction();
 
     expect(screen.getByLabelText('Value')).toHaveDisplayValue('42');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { tapButton, tapElement } from '@/test/gestures';
-import { renderKeyboard } from '@/test/keyboardHarness';
-import { PHONE_LANDSCAPE_SIZE, PHONE_SIZE, TABLET_SIZE } from '@/test/renderApp';
+import { tapButton, toggleSwitch } from '@/test/support/gestures';
+import { renderKeyboard } from '@/test/support/keyboardHarness';
+import { PHONE_LANDSCAPE_SIZE, PHONE_SIZE, TABLET_SIZE } from '@/test/support/renderApp';
 
 const getSwitch = (name) => screen.getByRole('switch', { name });
 
@@ -57,16 +57,16 @@ test('a keyboard that widens at the top octave stays within the MIDI range', () 
 test('Hold switches the engine on and off', () => {
   const { engine } = renderKeyboard();
 
-  tapElement(getSwitch('Hold'));
+  toggleSwitch('Hold');
   expect(engine.setHold).toHaveBeenLastCalledWith(true);
 
-  tapElement(getSwitch('Hold'));
+  toggleSwitch('Hold');
   expect(engine.setHold).toHaveBeenLastCalledWith(false);
 });
 
 test('Hold stays on while the keyboard is collapsed', () => {
   const { engine, hideStrip, showStrip } = renderKeyboard();
-  tapElement(getSwitch('Hold'));
+  toggleSwitch('Hold');
 
   hideStrip();
   showStrip();
@@ -87,7 +87,7 @@ test('on a phone the Wheels switch shows the wheels', () => {
   renderKeyboard(PHONE_SIZE);
   expect(screen.queryAllByRole('adjustable')).toHaveLength(0);
 
-  tapElement(getSwitch('Wheels'));
+  toggleSwitch('Wheels');
 
   expect(screen.getAllByRole('adjustable', { name: /wheel$/ })).toHaveLength(2);
 });

@@ -1,15 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { tapButton } from '@/test/gestures';
+import { emitEngineEvent } from '@/test/support/engineEvents';
+import { tapButton } from '@/test/support/gestures';
 import {
   createKeyTouches,
   getCalledNotes,
   getKeyPoint,
   getHighlightedNotes,
   renderKeyboard,
-} from '@/test/keyboardHarness';
+} from '@/test/support/keyboardHarness';
+import { advanceTime } from '@/test/support/timers';
 
 let keyboard;
 let engine;
@@ -28,11 +30,11 @@ async function shiftOctaveUp() {
 }
 
 test('a key sounds from touch to release', () => {
-  const finger = touches.pressKey('C4');
+  const pointer = touches.pressKey('C4');
   expect(getCalledNotes(engine.noteOn)).toEqual([60]);
   expect(engine.noteOff).not.toHaveBeenCalled();
 
-  finger.release();
+  pointer.release();
   expect(getCalledNotes(engine.noteOff)).toEqual([60]);
 });
 
@@ -52,21 +54,21 @@ test.each(['C4', 'C sharp 4'])('velocity on %s rises to 127 toward the front edg
 });
 
 test('each finger of a chord releases only its own note', () => {
-  const fingers = ['C4', 'E4', 'G4'].map((label) => touches.pressKey(label));
+  const pointers = ['C4', 'E4', 'G4'].map((label) => touches.pressKey(label));
 
-  fingers[1].release();
+  pointers[1].release();
 
   expect(getCalledNotes(engine.noteOff)).toEqual([64]);
   expect(getHighlightedNotes()).toEqual([60, 67]);
 });
 
 test('the gesture activates with the first finger and ends with the last', () => {
-  const fingers = ['C4', 'E4'].map((label) => touches.pressKey(label));
-  fingers[0].release();
+  const pointers = ['C4', 'E4'].map((label) => touches.pressKey(label));
+  pointers[0].release();
   expect(touches.stateManager.activate).toHaveBeenCalledTimes(1);
   expect(touches.stateManager.end).not.toHaveBeenCalled();
 
-  fingers[1].release();
+  pointers[1].release();
   expect(touches.stateManager.end).toHaveBeenCalledTimes(1);
 });
 
@@ -94,11 +96,11 @@ test('movement within a key does not retrigger it', () => {
 });
 
 test('a finger that slips off the keys holds its note until it lifts', () => {
-  const finger = touches.pressKey('C4');
-  finger.moveTo({ x: 20, y: -30 });
+  const pointer = touches.pressKey('C4');
+  pointer.moveTo({ x: 20, y: -30 });
   expect(getHighlightedNotes()).toEqual([60]);
 
-  finger.release();
+  pointer.release();
   expect(getCalledNotes(engine.noteOff)).toEqual([60]);
 });
 
@@ -115,14 +117,14 @@ test('a system gesture that cancels nine touches releases nine notes and leaves 
 });
 
 test('a key under two fingers releases when the last one lifts', () => {
-  const holdingFinger = touches.pressKey('C4');
-  const slidingFinger = touches.pressKey('E4');
-  slidingFinger.moveTo(getKeyPoint('D4'));
-  slidingFinger.moveTo(getKeyPoint('C4'));
-  slidingFinger.release();
+  const holdingPointer = touches.pressKey('C4');
+  const slidingPointer = touches.pressKey('E4');
+  slidingPointer.moveTo(getKeyPoint('D4'));
+  slidingPointer.moveTo(getKeyPoint('C4'));
+  slidingPointer.release();
   expect(getCalledNotes(engine.noteOff)).toEqual([64, 62]);
 
-  holdingFinger.release();
+  holdingPointer.release();
   expect(getCalledNotes(engine.noteOff)).toEqual([64, 62, 60]);
 });
 
@@ -136,11 +138,11 @@ test('after an octave shift the lowest key plays its new note', async () => {
 
 test('a key held across an octave shift releases its original note', async () => {
   const nearbyPoint = getKeyPoint('C4', 0.85);
-  const finger = touches.pressKey('C4');
+  const pointer = touches.pressKey('C4');
 
   await shiftOctaveUp();
-  finger.moveTo(nearbyPoint);
-  finger.release();
+  pointer.moveTo(nearbyPoint);
+  pointer.release();
 
   expect(getCalledNotes(engine.noteOn)).toEqual([60]);
   expect(getCalledNotes(engine.noteOff)).toEqual([60]);
@@ -155,14 +157,14 @@ test('collapsing the keyboard releases held keys', () => {
 });
 
 test('keys light for incoming MIDI', () => {
-  keyboard.emitEvent('activeNotesChanged', { notes: [21, 60, 61] });
+  emitEngineEvent(engine, 'activeNotesChanged', { notes: [21, 60, 61] });
 
   expect(getHighlightedNotes()).toEqual([60, 61]);
 });
 
 test('notes that started while the keyboard was collapsed are lit when it returns', () => {
   keyboard.hideStrip();
-  keyboard.emitEvent('activeNotesChanged', { notes: [64] });
+  emitEngineEvent(engine, 'activeNotesChanged', { notes: [64] });
   keyboard.showStrip();
 
   expect(getHighlightedNotes()).toEqual([64]);
@@ -170,7 +172,7 @@ test('notes that started while the keyboard was collapsed are lit when it return
 
 test('touches and incoming notes cause no render', () => {
   touches.pressKey('C4').moveTo(getKeyPoint('D4'));
-  keyboard.emitEvent('activeNotesChanged', { notes: [62, 72] });
+  emitEngineEvent(engine, 'activeNotesChanged', { notes: [62, 72] });
 
   expect(getHighlightedNotes()).toEqual([62, 72]);
   expect(keyboard.onRender).not.toHaveBeenCalled();
@@ -180,6 +182,6 @@ test('a VoiceOver activation plays the note and releases it', () => {
   fireEvent(screen.getByRole('keyboardkey', { name: 'A sharp 4' }), 'accessibilityTap');
   expect(getCalledNotes(engine.noteOn)).toEqual([70]);
 
-  act(() => jest.advanceTimersByTime(1000));
+  advanceTime(1000);
   expect(getCalledNotes(engine.noteOff)).toEqual([70]);
 });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { beginPan, performAccessibilityAction } from '@/test/gestures';
-import { advanceAnimations, renderKeyboard } from '@/test/keyboardHarness';
-import { reportLayout } from '@/test/renderApp';
+import { emitEngineEvent } from '@/test/support/engineEvents';
+import { beginPan, performAccessibilityAction } from '@/test/support/gestures';
+import { advanceAnimations, renderKeyboard } from '@/test/support/keyboardHarness';
+import { reportLayout } from '@/test/support/renderApp';
 
 const CENTERED_BEND = [0xe0, 0x00, 0x40];
 
@@ -13,9 +14,9 @@ const getWheelText = (label) => getWheel(label).props['aria-valuetext'];
 function dragWheel(label, distance) {
   reportLayout(getWheel(label), { width: 44, height: 140 });
   advanceAnimations();
-  const finger = beginPan(getWheel(label), { x: 20, y: 90 });
-  finger.moveTo({ x: 20, y: 90 - distance });
-  return finger;
+  const pointer = beginPan(getWheel(label), { x: 20, y: 90 });
+  pointer.moveTo({ x: 20, y: 90 - distance });
+  return pointer;
 }
 
 test('the pitch wheel bends fully at the end of its travel', () => {
@@ -78,28 +79,28 @@ test.each([
   ['Mod', { status: 0xb3, data1: 1, data2: 127 }, '100%'],
   ['Pitch', { status: 0xe3, data1: 0, data2: 0x20 }, '-1 semitones'],
 ])('the %s wheel follows incoming MIDI without echoing it', (label, message, expectedText) => {
-  const { engine, emitEvent } = renderKeyboard();
+  const { engine } = renderKeyboard();
 
-  emitEvent('midiMessageReceived', message);
+  emitEngineEvent(engine, 'midiMessageReceived', message);
 
   expect(getWheelText(label)).toBe(expectedText);
   expect(engine.sendMidiMessage).not.toHaveBeenCalled();
 });
 
 test('CC 121 returns the mod wheel to zero', () => {
-  const { emitEvent } = renderKeyboard();
+  const { engine } = renderKeyboard();
   dragWheel('Mod', 50).release();
 
-  emitEvent('midiMessageReceived', { status: 0xb0, data1: 121, data2: 0 });
+  emitEngineEvent(engine, 'midiMessageReceived', { status: 0xb0, data1: 121, data2: 0 });
 
   expect(getWheelText('Mod')).toBe('0%');
 });
 
 test('a disconnect centers the pitch wheel', () => {
-  const { emitEvent } = renderKeyboard();
-  emitEvent('midiMessageReceived', { status: 0xe0, data1: 0, data2: 0 });
+  const { engine } = renderKeyboard();
+  emitEngineEvent(engine, 'midiMessageReceived', { status: 0xe0, data1: 0, data2: 0 });
 
-  emitEvent('midiDisconnected', { id: '1', name: 'Keys' });
+  emitEngineEvent(engine, 'midiDisconnected', { id: '1', name: 'Keys' });
 
   expect(getWheelText('Pitch')).toBe('0 semitones');
 });

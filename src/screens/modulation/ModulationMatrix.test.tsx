@@ -1,11 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { INIT_FLAT_PATCH } from '@/src/patch/flatPatch';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import { listRoutes } from '@/src/patch/routes';
-import { renderModulationMatrix } from '@/test/editorHarness';
-import { tapButton } from '@/test/gestures';
-import { PHONE_SIZE, reportLayout } from '@/test/renderApp';
+import { emitEngineEvent } from '@/test/support/engineEvents';
+import { tapButton } from '@/test/support/gestures';
+import { renderModulationMatrix } from '@/test/support/modulationHarness';
+import { PHONE_SIZE, resizeCompactPage } from '@/test/support/renderApp';
 
 const FULL_MESSAGE = 'All 16 routes are in use. Delete one to add another.';
 
@@ -28,6 +29,13 @@ test('a new route has an id and no effect yet', () => {
       amount: 0,
     },
   ]);
+});
+
+test('the heading counts a new route', () => {
+  renderModulationMatrix();
+
+  tapButton('Add route');
+
   expect(screen.getByText('1 of 16 routes')).toBeVisible();
 });
 
@@ -35,7 +43,7 @@ test('a new route does not inherit an amount that a host left in its slot', () =
   const { engine, getRoutes } = renderModulationMatrix();
   const { address } = PARAMETERS.routes[0].amount;
   engine.setParameter(address, 0.9);
-  act(() => engine.emit('parametersChanged', { changes: [{ address, value: 0.9 }] }));
+  emitEngineEvent(engine, 'parametersChanged', { changes: [{ address, value: 0.9 }] });
 
   tapButton('Add route');
 
@@ -121,7 +129,7 @@ test('Done returns to the panel', () => {
 
 test('on a phone the Mod tool edits routes in place', () => {
   const { getRoutes } = renderModulationMatrix([{}], { size: PHONE_SIZE, initialUrl: '/' });
-  reportLayout(screen.getByTestId('compact-page'), { width: 369, height: 450 });
+  resizeCompactPage();
   tapButton('Mod');
 
   tapButton('Increase Route 1 Amount');

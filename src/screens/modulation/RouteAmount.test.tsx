@@ -1,8 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { renderModulationMatrix, submitNumberEntry } from '@/test/editorHarness';
-import { panElement, performAccessibilityAction, tapButton } from '@/test/gestures';
-import { reportLayout } from '@/test/renderApp';
+import { panElement, performAccessibilityAction, tapButton } from '@/test/support/gestures';
+import { renderModulationMatrix } from '@/test/support/modulationHarness';
+import { reportLayout } from '@/test/support/renderApp';
+import { submitNumberEntry } from '@/test/support/textEntry';
 
 const getSlider = () => screen.getByLabelText('Route 1 Amount');
 

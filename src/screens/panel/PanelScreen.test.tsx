@@ -1,10 +1,16 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { INIT_PATCH } from '@/src/patch/flatPatch';
 import { getParameterName } from '@/src/patch/parameter';
 import { PARAMETER_LIST, PARAMETERS } from '@/src/patch/parameterTable';
-import { tapButton, tapElement } from '@/test/gestures';
-import { PHONE_SIZE, renderAppWithPatch, reportLayout, resizeApp } from '@/test/renderApp';
+import { tapButton, tapElement } from '@/test/support/gestures';
+import {
+  PHONE_SIZE,
+  renderAppWithPatch,
+  resizeApp,
+  resizeCompactPage,
+} from '@/test/support/renderApp';
+import { advanceTime } from '@/test/support/timers';
 
 /** Routes and partials have their own editors, and a division replaces a knob only under Sync. */
 const PANEL_PARAMETER_NAMES = PARAMETER_LIST.map(getParameterName).filter(
@@ -25,9 +31,9 @@ function createDelays(firstDelay, secondDelay) {
   ];
 }
 
-function resizeToPhone(pageSize = { width: 369, height: 440 }) {
+function resizeToPhone(pageSize) {
   resizeApp(PHONE_SIZE);
-  reportLayout(screen.getByTestId('compact-page'), pageSize);
+  resizeCompactPage(pageSize);
 }
 
 test.each([
@@ -133,7 +139,7 @@ describe('while the engine plays', () => {
   beforeEach(() => {
     const { engine } = renderAppWithPatch();
     engine.getMeterLevels.mockReturnValue({ leftPeak: 0.5, rightPeak: 0.25, activeVoiceCount: 3 });
-    act(() => jest.advanceTimersByTime(400));
+    advanceTime(400);
   });
 
   test('the meter shows the higher peak in decibels', () => {

@@ -1,7 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { getBar, getBarPoint, renderPartialEditor } from '@/test/editorHarness';
-import { beginPan, panElement, performAccessibilityAction, tapButton } from '@/test/gestures';
+import {
+  beginPan,
+  panElement,
+  performAccessibilityAction,
+  tapButton,
+} from '@/test/support/gestures';
+import { getBar, getBarPoint, renderPartialEditor } from '@/test/support/partialEditorHarness';
 
 const drawStroke = (...points) => panElement(getBar(1), points);
 
@@ -47,11 +52,11 @@ test('separate touches are not joined', () => {
 
 test('acceptance 4: a level dragged in lo-fi mode snaps to one of 16 steps', () => {
   const { getLevels } = renderPartialEditor({ resolution: 'lofi' });
-  const finger = beginPan(getBar(3), getBarPoint(3, 0));
+  const pointer = beginPan(getBar(3), getBarPoint(3, 0));
   const levels = new Set();
 
   for (let percent = 0; percent <= 100; percent += 2) {
-    finger.moveTo(getBarPoint(3, percent / 100));
+    pointer.moveTo(getBarPoint(3, percent / 100));
     levels.add(getLevels()[2]);
   }
 
@@ -79,10 +84,10 @@ test('a stroke is one undo step', () => {
 
 test('a cancelled stroke releases every parameter that it touched', () => {
   const { engine } = renderPartialEditor();
-  const finger = beginPan(getBar(1), getBarPoint(2, 0.5));
-  finger.moveTo(getBarPoint(5, 0.5));
+  const pointer = beginPan(getBar(1), getBarPoint(2, 0.5));
+  pointer.moveTo(getBarPoint(5, 0.5));
 
-  finger.cancel();
+  pointer.cancel();
 
   expect(engine.endParameterGesture).toHaveBeenCalledTimes(4);
 });

@@ -1,13 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import {
-  getBar,
-  readEnginePatch,
-  renderPartialEditor,
-  submitNumberEntry,
-} from '@/test/editorHarness';
-import { tapButton, tapElement } from '@/test/gestures';
-import { PHONE_LANDSCAPE_SIZE, PHONE_SIZE, reportLayout } from '@/test/renderApp';
+import { readEnginePatch } from '@/test/support/fakeEngine';
+import { tapButton, tapElement } from '@/test/support/gestures';
+import { getBar, renderPartialEditor } from '@/test/support/partialEditorHarness';
+import { PHONE_LANDSCAPE_SIZE, PHONE_SIZE, reportLayout } from '@/test/support/renderApp';
+import { submitNumberEntry } from '@/test/support/textEntry';
 
 const HALF_LEVELS = Array(64).fill(0.5);
 const PHONE = { size: PHONE_SIZE, cardSize: { width: 369, height: 510 } };
@@ -42,13 +39,20 @@ test('levels above the partial count are kept', () => {
   expect(getLevels().slice(16)).toEqual(HALF_LEVELS.slice(16));
 });
 
-test('each Randomize is a new spectrum and one undo step', () => {
+test('each Randomize is a new spectrum', () => {
   const { getLevels } = renderPartialEditor();
   tapEditorControl('Randomize');
   const firstLevels = getLevels();
 
   tapEditorControl('Randomize');
   expect(getLevels()).not.toEqual(firstLevels);
+});
+
+test('each Randomize is one undo step', () => {
+  const { getLevels } = renderPartialEditor();
+  tapEditorControl('Randomize');
+  const firstLevels = getLevels();
+  tapEditorControl('Randomize');
 
   tapButton('Undo');
   expect(getLevels()).toEqual(firstLevels);
@@ -62,6 +66,13 @@ test('Copy gives the other oscillator the levels and the partial count, and noth
   tapEditorControl('Copy to Osc 2');
 
   expect(readEnginePatch(engine).osc[1]).toEqual({ ...previousOscillator, ...spectrum });
+});
+
+test('Copy is confirmed by a toast', () => {
+  renderPartialEditor();
+
+  tapEditorControl('Copy to Osc 2');
+
   expect(screen.getByText('Copied to Osc 2')).toBeOnTheScreen();
 });
 

@@ -1,12 +1,8 @@
 import { PARAMETERS } from '@/src/patch/parameterTable';
-import { createFakeEngine } from '@/test/fakeEngine';
-import { createFakeServices } from '@/test/fakeServices';
 import { launchLibrary } from '@/test/presets/support/launchLibrary';
-import {
-  failStorageMethod,
-  storePresets,
-  truncateRecord,
-} from '@/test/presets/support/storedPresets';
+import { storePresets, truncateRecord } from '@/test/presets/support/storedPresets';
+import { createFakeEngine } from '@/test/support/fakeEngine';
+import { createFakeServices, failStorageMethod } from '@/test/support/fakeServices';
 
 jest.useFakeTimers();
 

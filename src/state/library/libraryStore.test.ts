@@ -2,11 +2,8 @@ import { flattenPatch, INIT_PATCH } from '@/src/patch/flatPatch';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import { FACTORY_PRESETS } from '@/src/presets/factoryCatalog.generated';
 import { launchLibrary } from '@/test/presets/support/launchLibrary';
-import {
-  failStorageMethod,
-  openRepository,
-  storePresets,
-} from '@/test/presets/support/storedPresets';
+import { openRepository, storePresets } from '@/test/presets/support/storedPresets';
+import { failStorageMethod } from '@/test/support/fakeServices';
 
 jest.useFakeTimers();
 

@@ -1,4 +1,4 @@
-import { createFakeServices } from '@/test/fakeServices';
+import { createFakeServices } from '@/test/support/fakeServices';
 
 import { connectKeepAwake } from './keepAwake';
 

@@ -2,7 +2,7 @@ import { PARAMETERS } from '@/src/patch/parameterTable';
 import { connectLibraryStore, createLibraryStore } from '@/src/state/library/libraryStore';
 import { connectPatchStore, createPatchStore } from '@/src/state/patchStore';
 import { createToastStore } from '@/src/state/toastStore';
-import { createFakeServices } from '@/test/fakeServices';
+import { createFakeServices } from '@/test/support/fakeServices';
 
 /** Starts the library store without screens. Pass an earlier `storage` to simulate a relaunch. */
 export function launchLibrary(serviceOverrides) {

@@ -1,30 +1,15 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
-import { performAccessibilityAction, tapButton, tapElement } from '@/test/gestures';
-import { reportLayout } from '@/test/renderApp';
-
-// The test renderer has no native view handles, which the bottom sheet reports on every mount.
-const logWarning = console.warn;
-console.warn = (...args) => {
-  if (args[0] !== "Couldn't find the scrollable node handle id!") logWarning(...args);
-};
-
-function tapButtonWithin(container, name) {
-  tapElement(within(container).getByRole('button', { name }));
-}
+import { performAccessibilityAction, tapButton, tapButtonIn } from '@/test/support/gestures';
+import { resizeCompactPage } from '@/test/support/renderApp';
+import { typeText } from '@/test/support/textEntry';
 
 export function tapHeaderButton(name) {
-  tapButtonWithin(screen.getByTestId('header'), name);
+  tapButtonIn(within(screen.getByTestId('header')), name);
 }
 
 export function tapBrowserButton(name) {
-  tapButtonWithin(screen.getByTestId('preset-browser'), name);
-}
-
-/** Taps a button whose action awaits a service, such as the clipboard. */
-export async function tapAsyncButton(name) {
-  tapButton(name);
-  await act(async () => {});
+  tapButtonIn(within(screen.getByTestId('preset-browser')), name);
 }
 
 export function toggleBrowser() {
@@ -52,10 +37,6 @@ export function getSelectorLabel() {
     .accessibilityLabel;
 }
 
-export function typeText(fieldLabel, text) {
-  fireEvent.changeText(screen.getByLabelText(fieldLabel), text);
-}
-
 export function saveWithName(name) {
   typeText('Preset name', name);
   tapButton('Save');
@@ -63,6 +44,6 @@ export function saveWithName(name) {
 
 /** Needs a compact layout. */
 export function lowerOsc1Sustain() {
-  reportLayout(screen.getByTestId('compact-page'), { width: 369, height: 450 });
+  resizeCompactPage();
   performAccessibilityAction(screen.getByLabelText('Osc 1 Sustain'), 'decrement');
 }

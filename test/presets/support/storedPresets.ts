@@ -36,10 +36,3 @@ export function truncateRecord(storage, { id }) {
   storage.presets.set(`preset.${id}`, truncatedJson);
   return truncatedJson;
 }
-
-/** Returns the spy, whose `mockRestore` repairs the storage. */
-export function failStorageMethod(keyValueStorage, methodName) {
-  return jest.spyOn(keyValueStorage, methodName).mockImplementation(() => {
-    throw new Error(`simulated ${methodName} failure`);
-  });
-}

@@ -3,10 +3,10 @@ import { fireEvent, render, screen, within } from '@testing-library/react-native
 import { INIT_FLAT_PATCH } from '@/src/patch/flatPatch';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import { PluginRoot } from '@/src/PluginRoot';
-import { createFakeEngine } from '@/test/fakeEngine';
-import { createFakeServices } from '@/test/fakeServices';
-import { tapElement } from '@/test/gestures';
-import { reportLayout } from '@/test/renderApp';
+
+import { createFakeEngine } from './fakeEngine';
+import { createFakeServices } from './fakeServices';
+import { reportLayout } from './renderApp';
 
 export const MASTER_ADDRESS = PARAMETERS.masterLevel.address;
 
@@ -55,8 +55,4 @@ export function renderPlugin(services = createPluginServices(), size) {
 
 export function getMasterKnob(view = screen) {
   return view.getByRole('adjustable', { name: 'Master Level' });
-}
-
-export function tapButtonIn(view, name) {
-  tapElement(view.getByRole('button', { name }));
 }

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-import { INIT_FLAT_PATCH } from '@/src/patch/flatPatch';
+import { INIT_FLAT_PATCH, unflattenPatch } from '@/src/patch/flatPatch';
 import { DEFAULT_TEMPO_BPM } from '@/src/patch/formulas';
 
 /** A `SynthEngine` whose methods are Jest mocks. It keeps the patch, and `emit` raises its events. */
@@ -56,4 +56,9 @@ export function createFakeEngine(initialPatch = {}) {
       emitter.emit(eventName, event);
     },
   };
+}
+
+/** The patch that the fake engine has been given, in structured form. */
+export function readEnginePatch(engine) {
+  return unflattenPatch(engine.getPatch(), () => '');
 }

@@ -55,3 +55,10 @@ export function createFakeServices(overrides = {}) {
     ...overrides,
   };
 }
+
+/** Returns the spy, whose `mockRestore` repairs the storage. */
+export function failStorageMethod(keyValueStorage, methodName) {
+  return jest.spyOn(keyValueStorage, methodName).mockImplementation(() => {
+    throw new Error(`simulated ${methodName} failure`);
+  });
+}

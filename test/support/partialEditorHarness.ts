@@ -1,22 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { INIT_PATCH, unflattenPatch } from '@/src/patch/flatPatch';
+import { INIT_PATCH } from '@/src/patch/flatPatch';
+import { PLOT_INSET } from '@/src/screens/partial-editor/plotGeometry';
 
-import { tapButton } from './gestures';
+import { readEnginePatch } from './fakeEngine';
 import { renderAppWithPatch, reportLayout, TABLET_SIZE } from './renderApp';
 
-const PLOT_INSET = 8;
 const PLOT_SIZE = { width: 640, height: 300 };
-
-/** The patch that the fake engine has been given, in structured form. */
-export function readEnginePatch(engine) {
-  return unflattenPatch(engine.getPatch(), () => '');
-}
-
-export function submitNumberEntry(text) {
-  fireEvent.changeText(screen.getByLabelText('Value'), text);
-  tapButton('Set');
-}
 
 /** Opens the partial editor on Init, with `oscillatorFields` applied to Osc 1. */
 export function renderPartialEditor(
@@ -48,17 +38,4 @@ export function getBarPoint(partialNumber, level, partialCount = 16) {
     x: PLOT_INSET + (PLOT_SIZE.width * (partialNumber - 0.5)) / partialCount,
     y: PLOT_INSET + PLOT_SIZE.height * (1 - level),
   };
-}
-
-/** Opens the modulation matrix on Init, with one route for each item of `routeFields`. */
-export function renderModulationMatrix(routeFields = [], options = {}) {
-  const routes = routeFields.map((fields, index) => ({
-    id: `route-${index + 1}`,
-    source: 'lfo1',
-    destination: 'osc1Pitch',
-    amount: 0,
-    ...fields,
-  }));
-  const services = renderAppWithPatch({ routes }, { initialUrl: '/modulation', ...options });
-  return { ...services, getRoutes: () => readEnginePatch(services.engine).routes };
 }

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -11,11 +11,12 @@ import { KeyboardStrip } from '@/src/screens/keyboard/KeyboardStrip';
 import { createFakeServices } from './fakeServices';
 import { findGesture } from './gestures';
 import { reportLayout, TABLET_SIZE } from './renderApp';
+import { advanceTime } from './timers';
 
 const KEYS_SIZE = { width: 1100, height: 150 };
 
 export function advanceAnimations() {
-  act(() => jest.advanceTimersByTime(200));
+  advanceTime(200);
 }
 
 /** Mounts the keyboard strip alone. `onRender` is called for each later React commit. */
@@ -49,8 +50,8 @@ export function renderKeyboard(size = TABLET_SIZE) {
   render(<></>, { wrapper });
   showStrip();
   onRender.mockClear();
-  const emitEvent = (eventName, event) => act(() => services.engine.emit(eventName, event));
-  return { ...services, onRender, showStrip, hideStrip, emitEvent };
+
+  return { ...services, onRender, showStrip, hideStrip };
 }
 
 /** A point on the key named `label`; `yRatio` is a fraction of that key's length. */

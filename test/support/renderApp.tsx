@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { flattenPatch, INIT_PATCH } from '@/src/patch/flatPatch';
 import { InstrumentProviders } from '@/src/screens/frame/InstrumentProviders';
 
+import { emitEngineEvent } from './engineEvents';
 import { createFakeServices } from './fakeServices';
 
 export const TABLET_SIZE = { width: 1194, height: 790 };
@@ -17,6 +18,11 @@ export function reportLayout(element, size) {
 
 export function resizeApp(size) {
   reportLayout(screen.getByTestId('layout-root'), size);
+}
+
+/** The default is the page of a phone in portrait. */
+export function resizeCompactPage(size = { width: 369, height: 450 }) {
+  reportLayout(screen.getByTestId('compact-page'), size);
 }
 
 /** Mounts the standalone app's real routes on fake services, with fake timers. */
@@ -41,6 +47,12 @@ export function renderAppWithPatch(patchFields = {}, options = {}) {
   const flatPatch = flattenPatch({ ...INIT_PATCH, ...patchFields });
   const patch = { ...flatPatch, presetId: '', presetName: 'Init', hasUnsavedChanges: false };
   services.engine.setPatch(patch);
-  act(() => services.engine.emit('patchReplaced', patch));
+  emitEngineEvent(services.engine, 'patchReplaced', patch);
   return services;
+}
+
+/** Starts the app again with a new engine and the same storage. */
+export function relaunchApp({ storage }, options = {}) {
+  screen.unmount();
+  return renderApp({ services: createFakeServices({ storage }), ...options });
 }

@@ -18,8 +18,23 @@ export function tapElement(element) {
   act(() => fireGestureHandler(findGesture(element, 'TapGestureHandler')));
 }
 
+/** `view` is the result of `within`. */
+export function tapButtonIn(view, name) {
+  tapElement(view.getByRole('button', { name }));
+}
+
 export function tapButton(name) {
-  tapElement(screen.getByRole('button', { name }));
+  tapButtonIn(screen, name);
+}
+
+/** Taps a button whose action awaits a service, such as the clipboard. */
+export async function tapAsyncButton(name) {
+  tapButton(name);
+  await act(async () => {});
+}
+
+export function toggleSwitch(name) {
+  tapElement(screen.getByRole('switch', { name }));
 }
 
 export function longPressElement(element) {
@@ -62,9 +77,9 @@ export function beginPan(element, startPoint = { x: 0, y: 0 }) {
 
 /** Drags through `points` and lifts. */
 export function panElement(element, [startPoint, ...points]) {
-  const finger = beginPan(element, startPoint);
-  points.forEach(finger.moveTo);
-  finger.release();
+  const pointer = beginPan(element, startPoint);
+  points.forEach(pointer.moveTo);
+  pointer.release();
 }
 
 export function performAccessibilityAction(element, actionName) {
