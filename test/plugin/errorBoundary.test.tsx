@@ -42,7 +42,7 @@ test('a render error does not change the sound', () => {
 test('reloading returns to the panel with the edited sound', () => {
   renderFailedPlugin();
 
-  tapButton('Reload Controls');
+  tapButton('Reload controls');
   resizeViews();
 
   expect(getMasterKnob()).toHaveAccessibilityValue({ text: '78%' });

@@ -184,7 +184,7 @@ test('a storage that cannot be listed shows an error with a retry', () => {
   expect(screen.getByText('Couldn’t open your presets')).toBeOnTheScreen();
   listSpy.mockRestore();
 
-  tapBrowserButton('Try again');
+  tapBrowserButton('Retry');
 
   expect(listRowNames()).toEqual(['A']);
 });

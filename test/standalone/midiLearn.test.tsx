@@ -198,8 +198,8 @@ describe('the list in Settings', () => {
   test('clears all assignments after a confirmation', () => {
     renderList();
 
-    tapButton('Clear All…');
-    tapButton('Clear All');
+    tapButton('Clear all…');
+    tapButton('Clear all');
 
     expect(screen.getByText('No controls assigned')).toBeOnTheScreen();
   });
@@ -207,7 +207,7 @@ describe('the list in Settings', () => {
   test('keeps all assignments when the confirmation is cancelled', () => {
     renderList();
 
-    tapButton('Clear All…');
+    tapButton('Clear all…');
     tapButton('Cancel');
 
     expect(screen.getAllByText(/^CC \d+$/)).toHaveLength(2);

@@ -58,9 +58,9 @@ test('typed text that is not a number is refused', () => {
 test('taps 750 ms apart set 80 BPM', () => {
   const { engine } = renderSettings();
 
-  tapButton('Tap Tempo');
+  tapButton('Tap tempo');
   advanceTime(750);
-  tapButton('Tap Tempo');
+  tapButton('Tap tempo');
 
   expect(engine.getTempo()).toBe(80);
 });

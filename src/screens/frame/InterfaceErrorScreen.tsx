@@ -27,7 +27,7 @@ export function InterfaceErrorScreen({ onReload }: { onReload: () => void }) {
             Toliman keeps playing, and your sound and its edits are safe.
           </AppText>
         </View>
-        <ActionButton label="Reload Controls" emphasis="prominent" onTap={onReload} />
+        <ActionButton label="Reload controls" emphasis="prominent" onTap={onReload} />
       </GestureHandlerRootView>
     </ColorsContext>
   );

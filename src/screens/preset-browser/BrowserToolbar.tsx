@@ -36,7 +36,7 @@ export function BrowserToolbar({ onClose, children }: BrowserToolbarProps) {
       <GlassButton label="Close" icon="xmark" onTap={onClose} />
       {isSortMenuOpen && (
         <MenuSheet
-          title="Sort by"
+          title="Sort By"
           items={[
             createSortItem('Name', 'name'),
             createSortItem(isFactoryTab ? 'Date (bank order)' : 'Date (newest first)', 'date'),

@@ -16,7 +16,7 @@ export function EmptyPresetList() {
         title="Couldn’t open your presets"
         message="Nothing has been changed or deleted."
       >
-        <ActionButton label="Try again" emphasis="tinted" onTap={refreshLibrary} />
+        <ActionButton label="Retry" emphasis="tinted" onTap={refreshLibrary} />
       </EmptyState>
     );
   }

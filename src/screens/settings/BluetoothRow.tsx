@@ -41,7 +41,7 @@ export function BluetoothRow() {
         >
           <DialogActions
             actions={[
-              { label: 'Not Now', onTap: closeNotice },
+              { label: 'Not now', onTap: closeNotice },
               { label: 'Open Settings', emphasis: 'prominent', onTap: openSystemSettings },
             ]}
           />

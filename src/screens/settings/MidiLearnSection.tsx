@@ -55,12 +55,12 @@ function ClearAllRow({ onConfirm }: { onConfirm: () => void }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
-      <ButtonRow title="Clear All…" tintName="destructive" onTap={() => setIsDialogOpen(true)} />
+      <ButtonRow title="Clear all…" tintName="destructive" onTap={() => setIsDialogOpen(true)} />
       {isDialogOpen && (
         <ConfirmationDialog
           title="Clear all assignments?"
           message="Your keyboard’s controls will no longer move these knobs."
-          confirmLabel="Clear All"
+          confirmLabel="Clear all"
           onConfirm={onConfirm}
           onDismiss={() => setIsDialogOpen(false)}
         />

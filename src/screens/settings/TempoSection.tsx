@@ -14,7 +14,7 @@ export function TempoSection() {
       <ListRow title="Tempo">
         <TempoStepper onRequestEntry={() => openDialog({ kind: 'tempoEntry' })} />
       </ListRow>
-      <ButtonRow title="Tap Tempo" icon="metronome" onTap={handleTempoTap} />
+      <ButtonRow title="Tap tempo" icon="metronome" onTap={handleTempoTap} />
     </ListSection>
   );
 }

@@ -27,7 +27,7 @@ export function TempoDialog({ onDismiss }: { onDismiss: () => void }) {
         <>
           <TempoStepper isLarge onRequestEntry={() => setIsEntryOpen(true)} />
           <ActionButton
-            label="Tap Tempo"
+            label="Tap tempo"
             icon="metronome"
             emphasis="tinted"
             onTap={handleTempoTap}
