@@ -1,4 +1,4 @@
-// Renders a Standard MIDI File through a preset to a WAV file; see docs/render.md.
+// The entry point of `npm run render`; see docs/render.md.
 import { runRenderCommand } from './render/runRenderCommand';
 
 // npm runs scripts in the project root, and records the user's directory in INIT_CWD.

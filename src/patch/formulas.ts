@@ -1,4 +1,4 @@
-// Engine formulas that the interface also displays. A contract test holds them equal to the engine's.
+// What the panel's readouts need of the engine's arithmetic. formulaContract.test.ts compares the two.
 import type { Division, ModDestination } from './patch';
 
 export const DEFAULT_TEMPO_BPM = 120;

@@ -75,9 +75,9 @@ export interface NoteInput {
 
 /** One instance of the native engine. Methods are synchronous unless they return a promise. */
 export interface SynthEngine extends NoteInput {
-  /** Releases every voice, regardless of the sustain pedal and Hold. */
+  /** Ends all notes, including those that the sustain pedal or Hold keeps. */
   allNotesOff(): void;
-  /** Panic: silences voices and delays within 10 ms. */
+  /** Panic: mutes notes and echoes in at most 10 ms. */
   allSoundOff(): void;
   /** While enabled, released keys keep sounding, independently of the sustain pedal. */
   setHold(isEnabled: boolean): void;

@@ -6,7 +6,7 @@ const MAX_QUOTED_LENGTH = 60;
 export interface ImportWarning {
   /** Such as "Osc 1 Level". */
   field: string;
-  /** States the given value and the value used. */
+  /** Such as "“1.4” is outside 0 to 1. Using 1." */
   message: string;
 }
 
