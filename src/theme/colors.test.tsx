@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 
-import { useSystemColors } from './colors';
+import { DARK_COLORS, useSystemColors } from './colors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -27,6 +27,7 @@ test.each(['light', 'dark'])('%s text colors have a contrast of at least 4.5', (
     [colors.secondaryText, colors.card],
     [colors.secondaryText, colors.background],
     [colors.textOnAccent, colors.prominentButton],
+    [DARK_COLORS.text, colors.toast],
     [colors.keyLabel, colors.whiteKey],
     ...Object.values(colors.tints).map(({ text, fill }) => [text, fill]),
   ];

@@ -55,6 +55,8 @@ const LIGHT_COLORS = {
   glassBackdrop: 'rgba(0, 0, 0, 0.22)',
   /** Fades the panel behind an editor or the preset browser. */
   panelScrim: 'rgba(242, 242, 247, 0.66)',
+  /** Dark in both appearances, so a toast's content uses `DARK_COLORS`. */
+  toast: '#2C2C2E',
   whiteKey: '#FFFFFF',
   whiteKeyEdge: '#DADADF',
   blackKey: '#1C1C1E',
@@ -76,7 +78,7 @@ const LIGHT_COLORS = {
 
 export type Colors = typeof LIGHT_COLORS;
 
-const DARK_COLORS: Colors = {
+export const DARK_COLORS: Colors = {
   background: '#000000',
   card: '#1C1C1E',
   graphBackground: '#0B0B0C',
@@ -94,6 +96,7 @@ const DARK_COLORS: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.6)',
   glassBackdrop: 'rgba(0, 0, 0, 0.35)',
   panelScrim: 'rgba(0, 0, 0, 0.62)',
+  toast: '#48484A',
   whiteKey: '#EBEBF0',
   whiteKeyEdge: '#C7C7CC',
   blackKey: '#1C1C1E',

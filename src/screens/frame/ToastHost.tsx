@@ -8,7 +8,7 @@ import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { useAnnouncement } from '@/src/components/useAnnouncement';
 import { useStores } from '@/src/state/StoresContext';
-import { useColors } from '@/src/theme/colors';
+import { DARK_COLORS, useColors } from '@/src/theme/colors';
 import { DURATIONS_MS, MIN_TOUCH_SIZE, SHADOWS, SPACING } from '@/src/theme/metrics';
 
 const TOAST_APPEARANCES = {
@@ -41,10 +41,16 @@ export function ToastHost() {
         accessible
         accessibilityRole="alert"
         entering={FadeInUp.duration(DURATIONS_MS.slide)}
-        style={[styles.toast, { backgroundColor: colors.card, borderColor: colors.separator }]}
+        style={[styles.toast, { backgroundColor: colors.toast }]}
       >
-        <Icon name={icon} size={20} color={colors.tints[tintName].solid} />
-        <AppText variant="callout" weight="medium" isScalable style={styles.message}>
+        <Icon name={icon} size={20} color={DARK_COLORS.tints[tintName].text} />
+        <AppText
+          variant="callout"
+          weight="medium"
+          color={DARK_COLORS.text}
+          isScalable
+          style={styles.message}
+        >
           {toast.message}
         </AppText>
       </Animated.View>
@@ -67,7 +73,6 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     paddingHorizontal: SPACING.inset,
     paddingVertical: SPACING.margin,
-    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: MIN_TOUCH_SIZE / 2,
     boxShadow: SHADOWS.overlay,
   },
