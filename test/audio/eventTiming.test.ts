@@ -1,9 +1,10 @@
 import { PARAMETERS } from '@/src/patch/parameterTable';
 
-import { pressKey } from './support/actions';
+import { pressKey, releaseKey } from './support/actions';
 import { expectBetween, expectNear } from './support/assertions';
 import { PROBE_NOTE } from './support/gainProbe';
-import { createPatch } from './support/patches';
+import { measureLargestDifference } from './support/level';
+import { createPatch, VOICE_GAIN } from './support/patches';
 import { renderPatch, SAMPLE_RATE_HZ } from './support/renderPatch';
 import { subtractSignals } from './support/signal';
 import { findOnsetSeconds } from './support/timing';
@@ -53,3 +54,23 @@ describe('an event scheduled inside a buffer', () => {
     expectBetween(findOnsetSeconds(difference, 1e-6) - 490 / SAMPLE_RATE_HZ, 0, 0.001);
   });
 });
+
+test.each([128, 4096])(
+  'a note that is pressed and released before one %d-frame buffer is held for 20 ms',
+  (blockFrames) => {
+    const renderNote = (releaseSeconds) =>
+      renderPatch(
+        createPatch(),
+        0.1,
+        [
+          [0, pressKey(PROBE_NOTE)],
+          [releaseSeconds, releaseKey(PROBE_NOTE)],
+        ],
+        { blockFrames },
+      ).left;
+
+    const difference = measureLargestDifference(renderNote(0), renderNote(0.02));
+
+    expect(difference).toBeLessThan(1e-3 * VOICE_GAIN);
+  },
+);
