@@ -11,7 +11,10 @@ const importZones = [
     target: ['index.tsx', 'plugin.tsx', 'app', 'src', 'modules', 'plugins'],
     from: TOOLING_DIRECTORIES,
   },
-  { target: ['src/components', 'src/theme'], from: ['app', 'src/screens', 'src/state'] },
+  {
+    target: ['src/components', 'src/layout', 'src/theme', 'src/utils'],
+    from: ['app', 'src/screens', 'src/state'],
+  },
   ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1) })),
 ];
 

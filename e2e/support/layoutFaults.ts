@@ -19,11 +19,13 @@ function collectLayoutFaults(root, scale) {
     return [overflowX, overflowY].some((overflow) => ['auto', 'scroll'].includes(overflow));
   }
 
-  /** The part of the element that is scrolled into view. */
+  /** The part of the element that is scrolled into view and not inside a collapsed view. */
   function getScrolledBox(element) {
     let box = element.getBoundingClientRect();
     for (let parent = element.parentElement; parent !== root; parent = parent.parentElement) {
-      if (isScrollView(parent)) box = intersectBoxes(box, parent.getBoundingClientRect());
+      const isCollapsed = parent.ariaHidden === 'true' && parent.clientHeight === 0;
+      if (isScrollView(parent) || isCollapsed)
+        box = intersectBoxes(box, parent.getBoundingClientRect());
     }
     return box;
   }
