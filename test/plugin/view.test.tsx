@@ -112,6 +112,14 @@ test.each([
   expect(screen.getByLabelText('Host tempo: 93.5 BPM')).toBeOnTheScreen();
 });
 
+test('the smallest window shows the tempo under the preset name', () => {
+  const { engine } = renderPlugin(createPluginServices(), { width: 375, height: 260 });
+
+  emitEngineEvent(engine, 'tempoChanged', { tempoBpm: 90 });
+
+  expect(screen.getByText('Host · 90 BPM')).toBeOnTheScreen();
+});
+
 test('the tempo is read-only', () => {
   renderPlugin();
 

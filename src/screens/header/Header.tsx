@@ -18,7 +18,7 @@ import { HistoryButtons } from './HistoryButtons';
 import { PresetSelector } from './PresetSelector';
 import { RouteCountBadge } from './RouteCountBadge';
 
-const MIN_WIDTH_FOR_HOST_TEMPO = 480;
+const MIN_WIDTH_FOR_STATUS = 480;
 const MIN_WIDTH_FOR_EDIT_BUTTONS = 640;
 
 interface HeaderProps {
@@ -36,8 +36,8 @@ export function Header({ navigation, keyboardToggle }: HeaderProps) {
   const isWide = variant === 'landscape';
   const hasEditButtons = width >= MIN_WIDTH_FOR_EDIT_BUTTONS;
   // The keyboard strip shows the tempo while it is visible.
-  const hasHostTempo =
-    mode === 'plugin' && !keyboardToggle?.isKeyboardVisible && width >= MIN_WIDTH_FOR_HOST_TEMPO;
+  const hasHostTempo = mode === 'plugin' && !keyboardToggle?.isKeyboardVisible;
+  const hasRoomForStatus = width >= MIN_WIDTH_FOR_STATUS;
 
   function getOverlayButtonProps(name: 'presets' | 'modulation' | 'settings') {
     const isSelected = navigation.overlayName === name;
@@ -62,11 +62,12 @@ export function Header({ navigation, keyboardToggle }: HeaderProps) {
           <GlassButton label="More" icon="ellipsis" onTap={() => setIsMenuOpen(true)} />
         )}
         {hasEditButtons && <HistoryButtons />}
-        {hasHostTempo && <PerformanceStatus />}
+        {hasHostTempo && hasRoomForStatus && <PerformanceStatus />}
       </View>
 
       <View style={isWide ? styles.wideSelector : styles.selector}>
         <PresetSelector
+          hasTempoSubtitle={hasHostTempo && !hasRoomForStatus}
           isBrowserOpen={browserButtonProps.isSelected}
           onToggleBrowser={browserButtonProps.onTap}
         />

@@ -5,9 +5,10 @@ import { GlassSurface } from '@/src/components/GlassSurface';
 import { IconButton } from '@/src/components/IconButton';
 import { TapArea } from '@/src/components/TapArea';
 import { useLayout } from '@/src/layout/LayoutContext';
+import { formatNumber } from '@/src/patch/formatValue';
 import type { LibraryData } from '@/src/state/library/libraryState';
 import { useLibraryStore } from '@/src/state/library/useLibraryStore';
-import { usePatchStore } from '@/src/state/patchHooks';
+import { usePatchStore, useTempoBpm } from '@/src/state/patchHooks';
 import { selectHasUnsavedChanges } from '@/src/state/patchStore';
 import { useColors } from '@/src/theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/theme/metrics';
@@ -17,6 +18,8 @@ const MAX_LARGE_NAME_LENGTHS = { landscape: 26, portrait: 18, compact: 18 } as c
 const DOT_SIZE = 6;
 
 interface PresetSelectorProps {
+  /** Shows the host's tempo in place of the preset's origin. */
+  hasTempoSubtitle: boolean;
   isBrowserOpen: boolean;
   onToggleBrowser: () => void;
 }
@@ -28,12 +31,17 @@ function selectOriginText({ loadedPresetOrigin }: LibraryData): string {
   return category ? `${tabLabel} · ${category}` : tabLabel;
 }
 
-export function PresetSelector({ isBrowserOpen, onToggleBrowser }: PresetSelectorProps) {
+export function PresetSelector({
+  hasTempoSubtitle,
+  isBrowserOpen,
+  onToggleBrowser,
+}: PresetSelectorProps) {
   const { accent } = useColors().tints;
   const { variant } = useLayout();
   const presetName = usePatchStore((state) => state.presetName);
   const hasUnsavedChanges = usePatchStore(selectHasUnsavedChanges);
   const originText = useLibraryStore(selectOriginText);
+  const tempoBpm = useTempoBpm();
   const loadAdjacentPreset = useLibraryStore((state) => state.loadAdjacentPreset);
   const isNameLong = presetName.length > MAX_LARGE_NAME_LENGTHS[variant];
 
@@ -66,7 +74,7 @@ export function PresetSelector({ isBrowserOpen, onToggleBrowser }: PresetSelecto
         </View>
         {!isNameLong && (
           <AppText variant="label" isSecondary isCentered numberOfLines={1}>
-            {originText}
+            {hasTempoSubtitle ? `Host · ${formatNumber('bpm', tempoBpm)}` : originText}
           </AppText>
         )}
       </TapArea>
