@@ -8,8 +8,9 @@ import { useLayout } from '@/src/layout/LayoutContext';
 import { formatNumber } from '@/src/patch/formatValue';
 import type { LibraryData } from '@/src/state/library/libraryState';
 import { useLibraryStore } from '@/src/state/library/useLibraryStore';
-import { usePatchStore, useTempoBpm } from '@/src/state/patchHooks';
+import { usePatchStore } from '@/src/state/patchHooks';
 import { selectHasUnsavedChanges } from '@/src/state/patchStore';
+import { useOpenValueDialog, useTempoBpm } from '@/src/state/storeHooks';
 import { useColors } from '@/src/theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/theme/metrics';
 
