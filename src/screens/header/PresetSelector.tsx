@@ -10,7 +10,7 @@ import type { LibraryData } from '@/src/state/library/libraryState';
 import { useLibraryStore } from '@/src/state/library/useLibraryStore';
 import { usePatchStore } from '@/src/state/patchHooks';
 import { selectHasUnsavedChanges } from '@/src/state/patchStore';
-import { useOpenValueDialog, useTempoBpm } from '@/src/state/storeHooks';
+import { useTempoBpm } from '@/src/state/storeHooks';
 import { useColors } from '@/src/theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/theme/metrics';
 
