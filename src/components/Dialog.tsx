@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/src/theme/colors';
 import { RADII, SPACING } from '@/src/theme/metrics';
 
-import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
+import { CenteredHeading } from './CenteredHeading';
 import { GlassSurface, isGlassAvailable } from './GlassSurface';
 
 interface DialogProps {
@@ -54,16 +54,7 @@ export function Dialog({ title, message, hasTextEntry = false, onDismiss, childr
               keyboardShouldPersistTaps="always"
               contentContainerStyle={styles.content}
             >
-              <View style={styles.heading}>
-                <AppText variant="headline" accessibilityRole="header" isCentered isScalable>
-                  {title}
-                </AppText>
-                {message !== undefined && (
-                  <AppText variant="footnote" isSecondary isCentered isScalable>
-                    {message}
-                  </AppText>
-                )}
-              </View>
+              <CenteredHeading title={title} message={message} titleRole="header" />
               {children}
             </ScrollView>
           </GlassSurface>
@@ -89,5 +80,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.dialog,
   },
   content: { gap: 14, paddingHorizontal: SPACING.wide, paddingVertical: 18 },
-  heading: { gap: SPACING.tight },
 });

@@ -6,7 +6,7 @@ import { useColors } from '@/src/theme/colors';
 import { SPACING } from '@/src/theme/metrics';
 import type { SymbolName } from '@/src/theme/symbols';
 
-import { AppText } from './AppText';
+import { CenteredHeading } from './CenteredHeading';
 import { Icon } from './Icon';
 
 interface EmptyStateProps {
@@ -23,16 +23,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   return (
     <View style={[styles.container, { paddingVertical: isShort ? SPACING.tight : SPACING.wide }]}>
       {!isShort && <Icon name={icon} size={36} color={colors.secondaryText} />}
-      <View style={styles.text}>
-        <AppText variant="headline" isCentered isScalable>
-          {title}
-        </AppText>
-        {message !== undefined && (
-          <AppText variant="footnote" isSecondary isCentered isScalable>
-            {message}
-          </AppText>
-        )}
-      </View>
+      <CenteredHeading title={title} message={message} style={styles.heading} />
       {children}
     </View>
   );
@@ -46,5 +37,5 @@ const styles = StyleSheet.create({
     gap: SPACING.margin,
     paddingHorizontal: SPACING.wide,
   },
-  text: { maxWidth: 320, gap: SPACING.tight },
+  heading: { maxWidth: 320 },
 });

@@ -5,8 +5,10 @@ import { useColors, type TintName } from '@/src/theme/colors';
 
 import { createPolylinePath, formatPoint, type Point } from './svgPaths';
 
+export const DIAL_WIDTH = 54;
+
 // The origin is the center of the dial. The box omits the empty band below the ends of the arcs.
-const VIEW_BOX = { left: -27, top: -27, width: 54, height: 47 };
+const VIEW_BOX = { left: -DIAL_WIDTH / 2, top: -DIAL_WIDTH / 2, width: DIAL_WIDTH, height: 47 };
 const SWEEP_RADIANS = 1.5 * Math.PI;
 const ARC_RADIUS = 20;
 const MODULATION_RADIUS = 25;

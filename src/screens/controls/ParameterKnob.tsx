@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { getAdjustableProps } from '@/src/components/adjustableProps';
+import { DIAL_WIDTH } from '@/src/components/KnobDial';
 import { KnobFace } from '@/src/components/KnobFace';
 import { useKnobGesture } from '@/src/components/useKnobGesture';
 import { useLayout } from '@/src/layout/LayoutContext';
@@ -88,5 +89,5 @@ function ParameterKnobFace({
 
 const styles = StyleSheet.create({
   // The fixed basis keeps a row of knobs still while a value's text changes width.
-  knob: { flexGrow: 1, flexShrink: 1, width: 54 },
+  knob: { flexGrow: 1, flexShrink: 1, width: DIAL_WIDTH },
 });

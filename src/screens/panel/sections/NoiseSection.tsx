@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
+import { DIAL_WIDTH } from '@/src/components/KnobDial';
 import { PARAMETERS } from '@/src/patch/parameterTable';
 import type { NoiseMode } from '@/src/patch/patch';
 import { ParameterKnob } from '@/src/screens/controls/ParameterKnob';
@@ -56,6 +57,6 @@ export function ExpandedNoiseSection({ arrangement }: { arrangement: Arrangement
 
 const styles = StyleSheet.create({
   rowControls: { width: 220 },
-  narrowKnob: { width: 54 },
+  narrowKnob: { width: DIAL_WIDTH },
   wideKnob: { width: 96 },
 });
