@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { measureStrongestFrequencyHz } from '@/test/audio/support/spectrum';
 
-import { captureOutput, measureOutputNotes, measureOutputPeak } from './support/audio';
+import { captureOutput, expectNotes, expectSilence, measureOutputPeak } from './support/audio';
 import { DEVICES } from './support/devices';
 import { getKeyPoint } from './support/keys';
 import { emulateDevice, loadInitPatch, openPreview } from './support/preview';
@@ -27,10 +27,6 @@ async function tapControl(page, label) {
   await finger.release();
 }
 
-function expectNotes(page, expectedNotes) {
-  return expect.poll(() => measureOutputNotes(page)).toEqual(expectedNotes);
-}
-
 test('A4 sounds at 440 Hz until the finger lifts', async ({ page }) => {
   const [finger] = await pressKeys(page, 'A4');
   await expect
@@ -39,7 +35,7 @@ test('A4 sounds at 440 Hz until the finger lifts', async ({ page }) => {
 
   await finger.release();
 
-  await expect.poll(() => measureOutputPeak(page)).toBe(0);
+  await expectSilence(page);
 });
 
 test('each finger of a chord holds its own note', async ({ page }) => {

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { measureNoteAt } from '@/test/audio/support/pitch';
 
-import { captureOutput, measureOutputNotes } from './support/audio';
+import { captureOutput, expectNotes } from './support/audio';
 import { DEVICES } from './support/devices';
 import { getKeyPoint } from './support/keys';
 import { loadInitPatch, openPreview } from './support/preview';
@@ -31,7 +31,7 @@ async function measureVibratoDepthCents(page) {
 test('a short drag on a new route gives a held key the vibrato that it shows', async ({ page }) => {
   const touchscreen = await openMatrix(page);
   await touchscreen.press(await getKeyPoint(page, 'A4'));
-  await expect.poll(() => measureOutputNotes(page)).toEqual([69]);
+  await expectNotes(page, [69]);
   const start = await getPoint(getSlider(page, 1));
 
   await touchscreen.drag(start, { x: start.x + 20, y: start.y }, 10);
@@ -52,12 +52,12 @@ test('a full route from the mod wheel to pitch lets the wheel raise a key an oct
   const slider = getSlider(page, 1);
   await touchscreen.drag(await getPoint(slider, 0.1), await getPoint(slider, 0.9));
   await touchscreen.press(await getKeyPoint(page, 'A4'));
-  await expect.poll(() => measureOutputNotes(page)).toEqual([69]);
+  await expectNotes(page, [69]);
 
   const wheel = page.getByRole('slider', { name: 'Mod wheel' });
   await touchscreen.drag(await getPoint(wheel, 0.5, 0.9), await getPoint(wheel, 0.5, 0.05));
 
-  await expect.poll(() => measureOutputNotes(page)).toEqual([81]);
+  await expectNotes(page, [81]);
 });
 
 test('a route added below the visible rows is scrolled into view', async ({ page }) => {

@@ -2,12 +2,11 @@ import { expect, test } from '@playwright/test';
 
 import { measureStrongestFrequencyHz } from '@/test/audio/support/spectrum';
 
-import { captureOutput, measureOutputNotes } from './support/audio';
+import { captureOutput, expectNotes } from './support/audio';
 import { getKeyPoint } from './support/keys';
+import { getKnob } from './support/knobs';
 import { loadInitPatch, openPreview } from './support/preview';
 import { createTouchscreen, getPoint } from './support/touch';
-
-const getKnob = (page, name) => page.getByRole('slider', { name, exact: true });
 
 async function measureOutputPitchHz(page) {
   return measureStrongestFrequencyHz(await captureOutput(page));
@@ -42,7 +41,7 @@ test('two keys and two knobs work at once', async ({ page }) => {
   await fineFinger.moveTo({ x: fineStart.x, y: fineStart.y - 100 }, 6);
   await coarseFinger.moveTo({ x: coarseStart.x, y: coarseStart.y - 50 }, 6);
 
-  await expect.poll(() => measureOutputNotes(page)).toEqual([60 + 13, 67 + 13]);
+  await expectNotes(page, [60 + 13, 67 + 13]);
 });
 
 test('a double tap resets a knob', async ({ page }) => {
@@ -79,5 +78,5 @@ test('the meter and the voice count follow the engine', async ({ page }) => {
 test('the computer keyboard plays notes', async ({ page }) => {
   await page.keyboard.down('a');
 
-  await expect.poll(() => measureOutputNotes(page)).toEqual([60]);
+  await expectNotes(page, [60]);
 });

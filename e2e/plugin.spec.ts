@@ -2,7 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { VOICE_GAIN } from '@/test/audio/support/patches';
 
-import { measureOutputNotes, measureOutputPeak } from './support/audio';
+import { expectNotes, measureOutputPeak } from './support/audio';
+import { getKnob } from './support/knobs';
 import { getButton, getPresetSelector } from './support/presetLibrary';
 import { loadInitPatch, openPreview } from './support/preview';
 import { createTouchscreen, getPoint } from './support/touch';
@@ -14,7 +15,6 @@ const HOST_DISPLAY = { width: 1100, height: 1640, insets: {} };
 const INIT_PEAK_AT_FULL_MASTER = VOICE_GAIN * 0.8 * 0.8;
 
 const getTrack = (page, index) => page.getByRole('region', { name: `Track ${index + 1}` });
-const getKnob = (track, name) => track.getByRole('slider', { name, exact: true });
 
 async function enterKnobValue(track, knobName, text) {
   await getKnob(track, knobName).hover();
@@ -65,7 +65,7 @@ test('acceptance 11: an edited sound is restored when the host project is reopen
   await saveAndReopenProject(page);
   await playHostNote(page, 0);
 
-  await expect.poll(() => measureOutputNotes(page)).toEqual([69 + 7]);
+  await expectNotes(page, [69 + 7]);
   await expect(getKnob(track, 'Osc 1 Coarse')).toHaveAttribute('aria-valuetext', '+7 st');
   await expect(getPresetSelector(track)).toHaveAccessibleName('Preset: Init, unsaved changes');
 });
@@ -95,9 +95,9 @@ test('two instances keep their own patches through save and reopen', async ({ pa
   await saveAndReopenProject(page);
 
   await playHostNote(page, 0);
-  await expect.poll(() => measureOutputNotes(page)).toEqual([69 + 12]);
+  await expectNotes(page, [69 + 12]);
   await playHostNote(page, 1);
-  await expect.poll(() => measureOutputNotes(page)).toEqual([69]);
+  await expectNotes(page, [69]);
 });
 
 test('automation moves the knob and the sound', async ({ page }) => {

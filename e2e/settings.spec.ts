@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { measureOutputNotes, measureOutputPeak } from './support/audio';
+import { expectNotes, expectSilence } from './support/audio';
 import { getButton } from './support/presetLibrary';
 import { loadInitPatch, openPreview } from './support/preview';
 import { createTouchscreen, getPoint } from './support/touch';
@@ -26,14 +26,6 @@ function setChordHeld(page, isHeld) {
 async function replayChord(page) {
   await setChordHeld(page, false);
   await setChordHeld(page, true);
-}
-
-function expectNotes(page, notes) {
-  return expect.poll(() => measureOutputNotes(page)).toEqual(notes);
-}
-
-function expectSilence(page) {
-  return expect.poll(() => measureOutputPeak(page)).toBe(0);
 }
 
 test.beforeEach(async ({ page }) => {

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { measurePeak } from '@/test/audio/support/level';
 import { measureSoundingNotes } from '@/test/audio/support/spectrum';
 
@@ -17,6 +19,14 @@ export async function measureOutputPeak(page) {
 }
 
 /** The MIDI note of each spectral peak. With the Init patch, those are the notes that sound. */
-export async function measureOutputNotes(page) {
+async function measureOutputNotes(page) {
   return measureSoundingNotes(await captureOutput(page));
+}
+
+export function expectNotes(page, expectedNotes) {
+  return expect.poll(() => measureOutputNotes(page)).toEqual(expectedNotes);
+}
+
+export function expectSilence(page) {
+  return expect.poll(() => measureOutputPeak(page)).toBe(0);
 }

@@ -1,0 +1,3 @@
+export function getKnob(container, name) {
+  return container.getByRole('slider', { name, exact: true });
+}
